@@ -1,0 +1,17 @@
+// A zone west of UTC exposes a calendar date that is parsed as a timestamp.
+process.env.TZ = 'America/New_York';
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  passWithNoTests: false,
+  testTimeout: 60_000,
+};
