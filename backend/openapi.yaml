@@ -1,0 +1,518 @@
+openapi: 3.0.3
+info:
+  title: Stepwell API
+  version: 1.0.0
+paths:
+  /auth/reset-confirm:
+    post:
+      operationId: confirmPasswordReset
+      description: Sets the password and signs out every device.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetConfirmRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset-request:
+    post:
+      operationId: requestPasswordReset
+      description: Emails a code if the account exists. The response does not reveal
+        whether it does.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signin:
+    post:
+      operationId: signIn
+      description: A route that needs no token, and ignores one that is sent.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signout:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signup:
+    post:
+      operationId: signUp
+      description: A route that needs no token, and ignores one that is sent.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: checkHealth
+      description: Succeeds when PostgreSQL and Redis both respond.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profile:
+    get:
+      operationId: getProfile
+      tags:
+      - profile
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: updateProfile
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    County:
+      enum:
+      - Alamance
+      - Alexander
+      - Alleghany
+      - Anson
+      - Ashe
+      - Avery
+      - Beaufort
+      - Bertie
+      - Bladen
+      - Brunswick
+      - Buncombe
+      - Burke
+      - Cabarrus
+      - Caldwell
+      - Camden
+      - Carteret
+      - Caswell
+      - Catawba
+      - Chatham
+      - Cherokee
+      - Chowan
+      - Clay
+      - Cleveland
+      - Columbus
+      - Craven
+      - Cumberland
+      - Currituck
+      - Dare
+      - Davidson
+      - Davie
+      - Duplin
+      - Durham
+      - Edgecombe
+      - Forsyth
+      - Franklin
+      - Gaston
+      - Gates
+      - Graham
+      - Granville
+      - Greene
+      - Guilford
+      - Halifax
+      - Harnett
+      - Haywood
+      - Henderson
+      - Hertford
+      - Hoke
+      - Hyde
+      - Iredell
+      - Jackson
+      - Johnston
+      - Jones
+      - Lee
+      - Lenoir
+      - Lincoln
+      - Macon
+      - Madison
+      - Martin
+      - McDowell
+      - Mecklenburg
+      - Mitchell
+      - Montgomery
+      - Moore
+      - Nash
+      - New Hanover
+      - Northampton
+      - Onslow
+      - Orange
+      - Pamlico
+      - Pasquotank
+      - Pender
+      - Perquimans
+      - Person
+      - Pitt
+      - Polk
+      - Randolph
+      - Richmond
+      - Robeson
+      - Rockingham
+      - Rowan
+      - Rutherford
+      - Sampson
+      - Scotland
+      - Stanly
+      - Stokes
+      - Surry
+      - Swain
+      - Transylvania
+      - Tyrrell
+      - Union
+      - Vance
+      - Wake
+      - Warren
+      - Washington
+      - Watauga
+      - Wayne
+      - Wilkes
+      - Wilson
+      - Yadkin
+      - Yancey
+      type: string
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+    'Null':
+      enum:
+      - null
+    Planner:
+      enum:
+      - chat
+      - catalog
+      type: string
+    Profile:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        role:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Role'
+          - $ref: '#/components/schemas/Null'
+        county:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/County'
+          - $ref: '#/components/schemas/Null'
+        isVeteran:
+          type: boolean
+        activePlanId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        plansThisMonth:
+          type: integer
+        monthlyPlanLimit:
+          type: integer
+        quotaMonth:
+          type: string
+        planner:
+          allOf:
+          - $ref: '#/components/schemas/Planner'
+          description: Makes the next plan.
+      required:
+      - activePlanId
+      - county
+      - createdAt
+      - email
+      - id
+      - isVeteran
+      - monthlyPlanLimit
+      - planner
+      - plansThisMonth
+      - quotaMonth
+      - role
+    ProfileUpdateRequest:
+      type: object
+      description: An omitted field is left unchanged.
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        county:
+          $ref: '#/components/schemas/County'
+        isVeteran:
+          type: boolean
+        activePlanId:
+          type: string
+          format: uuid
+          nullable: true
+    ResetCodeRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    ResetConfirmRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - code
+      - email
+      - password
+    Role:
+      enum:
+      - self
+      - veteran
+      - supporter
+      - professional
+      type: string
+    Session:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        token:
+          type: string
+        userId:
+          type: string
+          format: uuid
+      required:
+      - token
+      - userId
+    SignInRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    SignUpRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer

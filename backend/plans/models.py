@@ -1,0 +1,117 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+from accounts.models import User
+from assessments.models import AssessmentDraft
+from core.categories import Category
+from core.constraints import build_choice_constraint
+from core.counties import COUNTIES
+from core.fields import EncryptedJsonField, EncryptedTextField
+
+MAX_STEP_RESOURCE_COUNT = 3
+
+
+class PlanStatus(models.TextChoices):
+    GENERATING = "generating"
+    READY = "ready"
+    FAILED = "failed"
+    ARCHIVED = "archived"
+
+
+class Planner(models.TextChoices):
+    """The PlanModel implementation that made a plan."""
+
+    CHAT = "chat"
+    CATALOG = "catalog"
+
+
+class GenerationStage(models.TextChoices):
+    QUEUED = "queued"
+    MATCHING = "matching"
+    WRITING = "writing"
+    SCHEDULING = "scheduling"
+
+
+class Phase(models.TextChoices):
+    H72 = "h72"
+    D30 = "d30"
+    D90 = "d90"
+    M6 = "m6"
+
+
+class StepKind(models.TextChoices):
+    ROUTINE = "routine"
+    SAFETY = "safety"
+    LEGAL = "legal"
+
+
+class Plan(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="plans")
+    assessment = models.OneToOneField(
+        AssessmentDraft, on_delete=models.CASCADE, related_name="plan"
+    )
+    subject_label = EncryptedTextField(default="")
+    title = EncryptedTextField(default="")
+    summary = EncryptedTextField(default="")
+    # {subjectType, transitionType, releaseDate}: assessment answers, hence encrypted.
+    transition = EncryptedJsonField()
+    county = models.CharField(max_length=12)
+    is_veteran = models.BooleanField(default=False)
+    status = models.CharField(max_length=10, choices=PlanStatus, default=PlanStatus.GENERATING)
+    planner = models.CharField(max_length=7, choices=Planner)
+    generation_stage = models.CharField(
+        max_length=10, choices=GenerationStage, default=GenerationStage.QUEUED
+    )
+    generation_deadline = models.DateTimeField()
+    failure_code = models.CharField(max_length=32, blank=True)
+    # Field name -> time of its last edit, for last-write-wins.
+    field_timestamps = models.JSONField(default=dict)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            build_choice_constraint("status", PlanStatus.values),
+            build_choice_constraint("county", COUNTIES),
+        ]
+
+
+class Step(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    plan = models.ForeignKey(Plan, on_delete=models.CASCADE, related_name="steps")
+    phase = models.CharField(max_length=3, choices=Phase)
+    order = models.PositiveSmallIntegerField()
+    kind = models.CharField(max_length=7, choices=StepKind, default=StepKind.ROUTINE)
+    category = models.CharField(max_length=14, choices=Category)
+    title = EncryptedTextField()
+    description = EncryptedTextField(default="")
+    notes = EncryptedTextField(default="")
+    resource_ids = EncryptedJsonField(default=list)
+    # {key, sourceUrl, reviewedOn, fallbackLine: {name, phone} | None}; {} for a user's own step.
+    catalog_entry = EncryptedJsonField(default=dict)
+    due_date = models.DateField()
+    # The due date derives from a date set by law or by an agency, which an edit does not move.
+    is_deadline = models.BooleanField(default=False)
+    is_before_release = models.BooleanField(default=False)
+    done = models.BooleanField(default=False)
+    done_at = models.DateTimeField(null=True, blank=True)
+    field_timestamps = models.JSONField(default=dict)
+
+    class Meta:
+        constraints = [
+            build_choice_constraint("phase", Phase.values),
+            build_choice_constraint("kind", StepKind.values),
+            build_choice_constraint("category", Category.values),
+        ]
+
+
+class Task(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    step = models.ForeignKey(Step, on_delete=models.CASCADE, related_name="tasks")
+    order = models.PositiveSmallIntegerField()
+    title = EncryptedTextField()
+    due_date = models.DateField()
+    done = models.BooleanField(default=False)
+    field_timestamps = models.JSONField(default=dict)
