@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { DeviceServices } from './services';
+
+export const DeviceContext = createContext<DeviceServices | null>(null);
+
+export function useDevice(): DeviceServices {
+  const services = use(DeviceContext);
+  if (!services) throw new Error('useDevice requires a DeviceContext provider');
+  return services;
+}
