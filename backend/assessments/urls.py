@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from assessments import apis
+
+urlpatterns = [
+    path("drafts", apis.DraftListApi.as_view()),
+    path("drafts/<uuid:draft_id>", apis.DraftApi.as_view()),
+]
