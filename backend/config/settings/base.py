@@ -140,6 +140,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "Category": "core.categories.Category",
         "County": "core.counties.COUNTIES",
+        "DraftStatus": "assessments.models.DraftStatus",
+        "IdDocument": "assessments.answers.IdDocument",
+        "YesNoUnknown": "assessments.answers.YesNoUnknown",
     },
 }
 
