@@ -150,6 +150,108 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /drafts:
+    get:
+      operationId: listDrafts
+      description: The user's drafts, most recently changed first.
+      tags:
+      - drafts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Draft'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /drafts/{draft_id}:
+    put:
+      operationId: saveDraft
+      description: |-
+        Creates or replaces a draft, and returns the version with the later `updatedAt`.
+
+        409 `draft_submitted` if it has a ready plan; 409 `draft_limit_reached` at 50 open drafts.
+      parameters:
+      - in: path
+        name: draft_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drafts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftSaveRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draft'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteDraft
+      description: Also deletes its failed or generating plan. 409 `draft_submitted`
+        if it is ready.
+      parameters:
+      - in: path
+        name: draft_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drafts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: checkHealth
@@ -231,6 +333,23 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    BudgetLevel:
+      enum:
+      - none
+      - low
+      - moderate
+      type: string
+    Category:
+      enum:
+      - employment
+      - housing
+      - health
+      - education
+      - legal
+      - recovery
+      - transportation
+      - financial
+      type: string
     County:
       enum:
       - Alamance
@@ -334,6 +453,153 @@ components:
       - Yadkin
       - Yancey
       type: string
+    Draft:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectLabel:
+          type: string
+        section:
+          type: integer
+        answers:
+          $ref: '#/components/schemas/DraftAnswers'
+        status:
+          allOf:
+          - $ref: '#/components/schemas/DraftStatus'
+          description: '`submitted` once a plan from this draft is ready.'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - answers
+      - id
+      - section
+      - status
+      - subjectLabel
+      - updatedAt
+    DraftAnswers:
+      type: object
+      description: An unanswered question is omitted. Rules across answers apply when
+        a plan is requested.
+      properties:
+        subjectType:
+          $ref: '#/components/schemas/SubjectType'
+        transitionType:
+          $ref: '#/components/schemas/TransitionType'
+        releaseStatus:
+          $ref: '#/components/schemas/ReleaseStatus'
+        releaseDate:
+          type: string
+          format: date
+        county:
+          $ref: '#/components/schemas/County'
+        needs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          maxItems: 8
+        hasHousing:
+          $ref: '#/components/schemas/YesNoUnknown'
+        takesMedication:
+          $ref: '#/components/schemas/YesNoUnknown'
+        hasChildren:
+          $ref: '#/components/schemas/YesNoUnknown'
+        isVeteran:
+          type: boolean
+        idDocuments:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdDocument'
+          description: An empty list means that the person holds none.
+          maxItems: 5
+        convictionType:
+          type: string
+          maxLength: 200
+        supervisionType:
+          $ref: '#/components/schemas/SupervisionType'
+        transportMode:
+          $ref: '#/components/schemas/TransportMode'
+        phoneAccess:
+          $ref: '#/components/schemas/PhoneAccess'
+        budgetLevel:
+          $ref: '#/components/schemas/BudgetLevel'
+    DraftAnswersRequest:
+      type: object
+      description: An unanswered question is omitted. Rules across answers apply when
+        a plan is requested.
+      properties:
+        subjectType:
+          $ref: '#/components/schemas/SubjectType'
+        transitionType:
+          $ref: '#/components/schemas/TransitionType'
+        releaseStatus:
+          $ref: '#/components/schemas/ReleaseStatus'
+        releaseDate:
+          type: string
+          format: date
+        county:
+          $ref: '#/components/schemas/County'
+        needs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          maxItems: 8
+        hasHousing:
+          $ref: '#/components/schemas/YesNoUnknown'
+        takesMedication:
+          $ref: '#/components/schemas/YesNoUnknown'
+        hasChildren:
+          $ref: '#/components/schemas/YesNoUnknown'
+        isVeteran:
+          type: boolean
+        idDocuments:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdDocument'
+          description: An empty list means that the person holds none.
+          maxItems: 5
+        convictionType:
+          type: string
+          maxLength: 200
+        supervisionType:
+          $ref: '#/components/schemas/SupervisionType'
+        transportMode:
+          $ref: '#/components/schemas/TransportMode'
+        phoneAccess:
+          $ref: '#/components/schemas/PhoneAccess'
+        budgetLevel:
+          $ref: '#/components/schemas/BudgetLevel'
+    DraftSaveRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        subjectLabel:
+          type: string
+          nullable: true
+          maxLength: 40
+        section:
+          type: integer
+          maximum: 6
+          minimum: 1
+        answers:
+          $ref: '#/components/schemas/DraftAnswersRequest'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - answers
+      - section
+      - updatedAt
+    DraftStatus:
+      enum:
+      - draft
+      - submitted
+      type: string
     Error:
       type: object
       properties:
@@ -350,9 +616,23 @@ components:
       required:
       - code
       - message
+    IdDocument:
+      enum:
+      - birth_certificate
+      - social_security_card
+      - state_id
+      - drivers_license
+      - dd214
+      type: string
     'Null':
       enum:
       - null
+    PhoneAccess:
+      enum:
+      - own
+      - shared
+      - none
+      type: string
     Planner:
       enum:
       - chat
@@ -424,6 +704,11 @@ components:
           type: string
           format: uuid
           nullable: true
+    ReleaseStatus:
+      enum:
+      - pre_release
+      - released
+      type: string
     ResetCodeRequest:
       type: object
       description: Fields are declared in snake_case, and are camelCase in JSON, errors
@@ -512,6 +797,39 @@ components:
       required:
       - email
       - password
+    SubjectType:
+      enum:
+      - self
+      - loved_one
+      - client
+      type: string
+    SupervisionType:
+      enum:
+      - none
+      - probation
+      - post_release
+      - parole
+      - federal
+      - unknown
+      type: string
+    TransitionType:
+      enum:
+      - incarceration
+      - military
+      type: string
+    TransportMode:
+      enum:
+      - car
+      - rides
+      - bus
+      - none
+      type: string
+    YesNoUnknown:
+      enum:
+      - 'yes'
+      - 'no'
+      - unknown
+      type: string
   securitySchemes:
     bearerAuth:
       type: http
