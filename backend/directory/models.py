@@ -6,17 +6,46 @@ from django.db import models
 from core.categories import Category
 from core.constraints import build_choice_constraint
 from core.counties import COUNTIES
+from directory.resource_types import get_resource_type_choices
+
+
+def get_county_choices() -> list[tuple[str, str]]:
+    return [(county, county) for county in COUNTIES]
+
+
+class Source(models.Model):
+    """A publication that listings were compiled from, with the credit that it requires."""
+
+    id = models.SlugField(primary_key=True, max_length=80)
+    publisher = models.CharField(max_length=200)
+    title = models.TextField()
+    url = models.URLField(max_length=500)
+    terms = models.TextField(blank=True)
+    attribution = models.TextField(blank=True)
+
+    class Meta:
+        ordering = ["id"]
+
+    def __str__(self) -> str:
+        return f"{self.publisher} ({self.id})"
 
 
 class Resource(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
-    key = models.SlugField(max_length=120, unique=True)
+    key = models.SlugField(max_length=120, unique=True, help_text="Identifies the row in imports.")
     name = models.CharField(max_length=200)
-    resource_type = models.CharField(max_length=40)
+    resource_type = models.CharField(max_length=40, choices=get_resource_type_choices)
     categories = ArrayField(models.CharField(max_length=14, choices=Category))
-    description = models.TextField(blank=True)
-    # Where the resource is located; empty for a phone-only service.
-    county = models.CharField(max_length=12, blank=True)
+    description = models.TextField(
+        blank=True, help_text="Leave empty to show the description of the resource type."
+    )
+    county = models.CharField(
+        max_length=12,
+        blank=True,
+        choices=get_county_choices,
+        db_index=True,
+        help_text="Where it is located. Leave empty for a phone-only service.",
+    )
     service_counties = ArrayField(models.CharField(max_length=12), default=list, blank=True)
     is_statewide = models.BooleanField(default=False)
     street = models.CharField(max_length=200, blank=True)
@@ -29,11 +58,38 @@ class Resource(models.Model):
     hours = models.CharField(max_length=300, blank=True)
     eligibility = models.CharField(max_length=500, blank=True)
     veteran_focused = models.BooleanField(default=False)
-    verified_at = models.DateField(null=True, blank=True)
     active = models.BooleanField(default=True)
+
+    # Null for a listing that staff added.
+    source = models.ForeignKey(Source, null=True, blank=True, on_delete=models.PROTECT)
+    # The date of the source's data or of a staff check, never the date of an import.
+    verified_at = models.DateField(null=True, blank=True)
+    is_staff_verified = models.BooleanField(default=False, editable=False)
+    # The last staff edit or check. An import overwrites the row only with newer data.
+    staff_updated_on = models.DateField(null=True, editable=False)
 
     class Meta:
         constraints = [build_choice_constraint("county", ["", *COUNTIES])]
 
     def __str__(self) -> str:
         return self.name
+
+
+class ReportReason(models.TextChoices):
+    WRONG_PHONE = "wrong_phone", "Wrong phone number"
+    WRONG_ADDRESS = "wrong_address", "Wrong address"
+    WRONG_HOURS = "wrong_hours", "Wrong hours"
+    BROKEN_WEBSITE = "broken_website", "Broken website"
+    CLOSED = "closed", "Closed for good"
+    SERVICE_NOT_OFFERED = "service_not_offered", "Does not offer this help"
+
+
+class ProblemReport(models.Model):
+    """An open report. It has no user and no time of day: either could identify the reporter."""
+
+    resource = models.ForeignKey(Resource, on_delete=models.CASCADE, related_name="reports")
+    reason = models.CharField(max_length=24, choices=ReportReason)
+    reported_on = models.DateField()
+
+    class Meta:
+        constraints = [build_choice_constraint("reason", ReportReason.values)]

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from directory import apis
+
+urlpatterns = [
+    path("resources/<uuid:resource_id>", apis.ResourceDetailApi.as_view()),
+]

@@ -1,6 +1,8 @@
 import pytest
 from django.core.cache import cache
 
+from directory.importing.importer import import_resources
+from directory.models import Resource, Source
 from tests.clients import JsonClient, create_client
 from tests.factories import UserFactory
 
@@ -23,3 +25,14 @@ def client(user):
 @pytest.fixture
 def anonymous_client(db):
     return JsonClient()
+
+
+@pytest.fixture(scope="module")
+def seed_directory(django_db_setup, django_db_blocker):
+    """Load the real directory once for a module. A transactional test would truncate it."""
+    with django_db_blocker.unblock():
+        import_resources()
+    yield
+    with django_db_blocker.unblock():
+        Resource.objects.all().delete()
+        Source.objects.all().delete()
