@@ -331,6 +331,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /resources/{resource_id}:
+    get:
+      operationId: getResource
+      description: An inactive resource is returned too, because a plan may still
+        link to it.
+      parameters:
+      - in: path
+        name: resource_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resource'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     BudgetLevel:
@@ -743,6 +778,161 @@ components:
       - code
       - email
       - password
+    Resource:
+      type: object
+      description: A directory listing. An unknown value is null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        resourceType:
+          $ref: '#/components/schemas/ResourceType'
+        typeLabel:
+          type: string
+        typeIcon:
+          type: string
+          description: A Material Design Icons name.
+        typeRank:
+          type: integer
+          description: 0 is the most useful type.
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        description:
+          type: string
+        county:
+          nullable: true
+          description: Where it is located; null if phone-only.
+          oneOf:
+          - $ref: '#/components/schemas/County'
+          - $ref: '#/components/schemas/Null'
+        serviceCounties:
+          type: array
+          items:
+            $ref: '#/components/schemas/County'
+        isStatewide:
+          type: boolean
+        address:
+          type: string
+          nullable: true
+          description: Null without a street.
+        city:
+          type: string
+          nullable: true
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        website:
+          type: string
+          nullable: true
+        hours:
+          type: string
+          nullable: true
+        eligibility:
+          type: string
+          nullable: true
+        veteranFocused:
+          type: boolean
+        verifiedAt:
+          type: string
+          format: date
+          nullable: true
+        isStaffVerified:
+          type: boolean
+          description: verifiedAt is a staff check.
+        source:
+          type: string
+          nullable: true
+          description: The publisher of the data.
+        active:
+          type: boolean
+      required:
+      - active
+      - address
+      - categories
+      - city
+      - county
+      - description
+      - eligibility
+      - hours
+      - id
+      - isStaffVerified
+      - isStatewide
+      - lat
+      - lng
+      - name
+      - phone
+      - resourceType
+      - serviceCounties
+      - source
+      - typeIcon
+      - typeLabel
+      - typeRank
+      - verifiedAt
+      - veteranFocused
+      - website
+    ResourceType:
+      enum:
+      - adult_literacy
+      - career_center
+      - clerk_of_court
+      - community_action_agency
+      - community_college
+      - community_health_center
+      - cooperative_extension
+      - coordinated_entry
+      - credit_union
+      - crisis_line
+      - dmv_office
+      - emergency_assistance
+      - emergency_shelter
+      - financial_counseling
+      - food_pantry
+      - free_clinic
+      - harm_reduction
+      - health_department
+      - helpline
+      - homeless_services
+      - housing_authority
+      - housing_counseling
+      - job_search
+      - job_training
+      - legal_aid
+      - legal_information
+      - mental_health_clinic
+      - opioid_treatment_program
+      - probation_office
+      - public_library
+      - public_transit
+      - recovery_housing
+      - reentry_council
+      - reentry_health
+      - reentry_program
+      - register_of_deeds
+      - social_security_office
+      - social_services
+      - substance_use_treatment
+      - transitional_housing
+      - unemployment_insurance
+      - va_benefits
+      - va_health
+      - vet_center
+      - veteran_employment
+      - veteran_housing
+      - veterans_service_office
+      - vocational_rehabilitation
+      type: string
     Role:
       enum:
       - self
