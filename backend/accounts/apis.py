@@ -8,13 +8,14 @@ from accounts.authentication import get_token
 from accounts.models import User
 from accounts.password_reset import reset_password
 from accounts.serializers import (
+    PasswordChangeSerializer,
     ResetCodeSerializer,
     ResetConfirmSerializer,
     SessionSerializer,
     SignInSerializer,
     SignUpSerializer,
 )
-from accounts.services import create_account, verify_credentials
+from accounts.services import change_password, create_account, verify_credentials
 from accounts.tasks import send_reset_code_task
 from accounts.tokens import create_token, revoke_token
 from core.apis import PublicApi
@@ -80,4 +81,17 @@ class ResetConfirmApi(PublicApi):
     def post(self, request: Request) -> Response:
         """Sets the password and signs out every device."""
         reset_password(**ResetConfirmSerializer.parse_data(request.data))
+        return Response(status=204)
+
+
+class PasswordChangeApi(APIView):
+    throttle_classes = (throttles.PasswordChangeThrottle,)
+
+    @extend_schema(
+        operation_id="changePassword", request=PasswordChangeSerializer, responses={204: None}
+    )
+    def post(self, request: Request) -> Response:
+        """Sets the password and signs out every other device."""
+        passwords = PasswordChangeSerializer.parse_data(request.data)
+        change_password(token=get_token(request), **passwords)
         return Response(status=204)

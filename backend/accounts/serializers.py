@@ -45,3 +45,8 @@ class ResetConfirmSerializer(CamelCaseSerializer):
     email = NormalizedEmailField()
     code = serializers.CharField(max_length=32)
     password = PasswordField(validators=[validate_password])
+
+
+class PasswordChangeSerializer(CamelCaseSerializer):
+    current_password = PasswordField()
+    new_password = PasswordField(validators=[validate_password])

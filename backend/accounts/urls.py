@@ -8,4 +8,5 @@ urlpatterns = [
     path("auth/signout", apis.SignOutApi.as_view()),
     path("auth/reset-request", apis.ResetRequestApi.as_view()),
     path("auth/reset-confirm", apis.ResetConfirmApi.as_view()),
+    path("auth/change-password", apis.PasswordChangeApi.as_view()),
 ]

@@ -27,3 +27,7 @@ class ProfileUpdateSerializer(CamelCaseSerializer):
     county = serializers.ChoiceField(COUNTIES, required=False)
     is_veteran = serializers.BooleanField(required=False)
     active_plan_id = serializers.UUIDField(required=False, allow_null=True)
+
+
+class AccountDeletionSerializer(CamelCaseSerializer):
+    deleted = serializers.BooleanField()

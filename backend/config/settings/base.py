@@ -3,17 +3,15 @@
 from pathlib import Path
 from typing import Any
 
-import environ
-
-env = environ.Env()
+from config.environment import env, read_fernet_keys, read_required, read_required_list
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 
 DEBUG = False
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = read_required("SECRET_KEY")
 # The first key encrypts; every key decrypts.
-FIELD_ENCRYPTION_KEYS = env.list("FIELD_ENCRYPTION_KEYS")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+FIELD_ENCRYPTION_KEYS = read_fernet_keys("FIELD_ENCRYPTION_KEYS")
+ALLOWED_HOSTS = read_required_list("ALLOWED_HOSTS")
 
 INSTALLED_APPS = [
     "django.contrib.admin",
@@ -38,6 +36,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "core.middleware.add_response_headers",
+    "core.middleware.limit_request_body",
     # Listed after add_response_headers: it sets no ETag on a response already marked no-store.
     "django.middleware.http.ConditionalGetMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -51,7 +50,13 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 STATIC_URL = "static/"
-STATIC_ROOT = BASE_DIR / "var" / "static"
+
+# Limits a JSON or form body, and the fields of a multipart body other than files.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
+# Limits any body: a 10 MiB photo and its multipart framing.
+MAX_REQUEST_BODY_SIZE = 11 * 1024 * 1024
+# An upload stays in memory, because Django's temporary files are not encrypted.
+FILE_UPLOAD_MAX_MEMORY_SIZE = MAX_REQUEST_BODY_SIZE
 
 TEMPLATES = [
     {
@@ -71,7 +76,7 @@ USE_I18N = False
 USE_TZ = True
 TIME_ZONE = "America/New_York"
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES = {"default": env.db_url_config(read_required("DATABASE_URL"))}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
@@ -80,7 +85,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = read_required("REDIS_URL")
 CACHES = {
     "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}
 }
@@ -98,6 +103,12 @@ CELERY_WORKER_POOL = "threads"
 CELERY_WORKER_CONCURRENCY = 64
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "purge-expired-credentials": {
+        "task": "accounts.tasks.purge_expired_credentials_task",
+        "schedule": 60 * 60,
+    },
+}
 
 AUTH_USER_MODEL = "accounts.User"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
@@ -108,7 +119,7 @@ AUTH_PASSWORD_VALIDATORS = [
 
 EMAIL_TIMEOUT = 15
 
-PLAN_MODEL = env.str("PLAN_MODEL")
+PLAN_MODEL = read_required("PLAN_MODEL")
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
@@ -128,6 +139,10 @@ REST_FRAMEWORK: dict[str, Any] = {
         "reset_address": "200/hour",
         "reset_request_email": "5/hour",
         "reset_confirm_email": "25/hour",
+        "password_change": "10/hour",
+        "account_export": "10/hour",
+        "admin_login_address": "30/hour",
+        "admin_login_email": "10/hour",
     },
 }
 
@@ -149,7 +164,17 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "redacting": {
+            "class": "core.log_formatting.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    # These libraries install handlers of their own, which do not redact.
+    "loggers": {
+        name: {"handlers": [], "propagate": True}
+        for name in ("django", "gunicorn.error", "uvicorn", "uvicorn.error")
+    },
     "root": {"handlers": ["console"], "level": "WARNING"},
 }

@@ -1,0 +1,24 @@
+from typing import Any
+
+from cryptography.fernet import InvalidToken
+from django.apps import apps
+from django.core.management.base import BaseCommand, CommandError
+
+from core.key_rotation import get_encrypted_field_names, reencrypt_model
+
+
+class Command(BaseCommand):
+    help = (
+        "Re-encrypts all stored data with the first of FIELD_ENCRYPTION_KEYS. "
+        "Safe while the server runs, and safe to repeat."
+    )
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        for model in filter(get_encrypted_field_names, apps.get_models()):
+            try:
+                row_count = reencrypt_model(model)
+            except InvalidToken:
+                raise CommandError(
+                    f"{model._meta.label} has a value that FIELD_ENCRYPTION_KEYS cannot decrypt."
+                ) from None
+            self.stdout.write(f"{model._meta.label}: {row_count} rows re-encrypted")
