@@ -3,6 +3,92 @@ info:
   title: Stepwell API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Deletes the account and all its data. Every token of the account
+        then gets 401.
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountDeletion'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/export:
+    get:
+      operationId: exportAccount
+      description: 'Everything held about the user: the account, and one array of
+        rows per table.'
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      description: Sets the password and signs out every other device.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/reset-confirm:
     post:
       operationId: confirmPasswordReset
@@ -368,6 +454,15 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccountDeletion:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        deleted:
+          type: boolean
+      required:
+      - deleted
     BudgetLevel:
       enum:
       - none
@@ -662,6 +757,22 @@ components:
     'Null':
       enum:
       - null
+    PasswordChangeRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
     PhoneAccess:
       enum:
       - own
