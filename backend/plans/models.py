@@ -67,6 +67,8 @@ class Plan(models.Model):
     )
     generation_deadline = models.DateTimeField()
     failure_code = models.CharField(max_length=32, blank=True)
+    # Increases with every edit of the plan, its steps or its tasks.
+    revision = models.PositiveIntegerField(default=0)
     # Field name -> time of its last edit, for last-write-wins.
     field_timestamps = models.JSONField(default=dict)
     created_at = models.DateTimeField(default=timezone.now)

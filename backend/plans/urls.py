@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plans import apis
+
+urlpatterns = [
+    path("plans", apis.PlanListApi.as_view()),
+    path("plans/<uuid:plan_id>", apis.PlanApi.as_view()),
+    path("plans/<uuid:plan_id>/steps", apis.StepListApi.as_view()),
+    path("steps/<uuid:step_id>", apis.StepApi.as_view()),
+    path("steps/<uuid:step_id>/tasks", apis.TaskListApi.as_view()),
+    path("tasks/<uuid:task_id>", apis.TaskApi.as_view()),
+]

@@ -156,7 +156,10 @@ SPECTACULAR_SETTINGS = {
         "Category": "core.categories.Category",
         "County": "core.counties.COUNTIES",
         "DraftStatus": "assessments.models.DraftStatus",
+        "EditablePlanStatus": "plans.serializers.EDITABLE_PLAN_STATUSES",
         "IdDocument": "assessments.answers.IdDocument",
+        "PlanStatus": "plans.models.PlanStatus",
+        "StepKind": "plans.models.StepKind",
         "YesNoUnknown": "assessments.answers.YesNoUnknown",
     },
 }
