@@ -361,6 +361,176 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /plans:
+    get:
+      operationId: listPlans
+      description: The user's plans, newest first.
+      tags:
+      - plans
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PlanListItem'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans/{plan_id}:
+    get:
+      operationId: getPlan
+      parameters:
+      - in: path
+        name: plan_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: editPlan
+      description: 409 `plan_not_ready` if the plan is generating or failed.
+      parameters:
+      - in: path
+        name: plan_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPlanEditRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deletePlan
+      description: Also deletes its assessment. The monthly quota is not refunded.
+      parameters:
+      - in: path
+        name: plan_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans/{plan_id}/steps:
+    post:
+      operationId: addStep
+      description: The due date decides the phase. 409 `step_limit_reached` at 80
+        steps.
+      parameters:
+      - in: path
+        name: plan_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StepCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /profile:
     get:
       operationId: getProfile
@@ -439,6 +609,160 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Resource'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /steps/{step_id}:
+    patch:
+      operationId: editStep
+      description: A new due date moves the step's open tasks by as many days.
+      parameters:
+      - in: path
+        name: step_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - steps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStepEditRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteStep
+      parameters:
+      - in: path
+        name: step_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - steps
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /steps/{step_id}/tasks:
+    post:
+      operationId: addTask
+      description: |-
+        Reopens the step. The default due date is the step's, or today if that has passed.
+
+        409 `task_limit_reached` at 20 tasks.
+      parameters:
+      - in: path
+        name: step_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - steps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{task_id}:
+    patch:
+      operationId: editTask
+      description: Ticking a step's last open task ticks the step. Unticking a task
+        unticks it.
+      parameters:
+      - in: path
+        name: task_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskEditRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
           description: ''
         4XX:
           description: Refused
@@ -730,6 +1054,11 @@ components:
       - draft
       - submitted
       type: string
+    EditablePlanStatus:
+      enum:
+      - ready
+      - archived
+      type: string
     Error:
       type: object
       properties:
@@ -746,6 +1075,25 @@ components:
       required:
       - code
       - message
+    FallbackLine:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - name
+      - phone
+    GenerationStage:
+      enum:
+      - queued
+      - matching
+      - writing
+      - scheduling
+      type: string
     IdDocument:
       enum:
       - birth_certificate
@@ -773,11 +1121,226 @@ components:
       required:
       - currentPassword
       - newPassword
+    PatchedPlanEditRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        editedAt:
+          type: string
+          format: date-time
+          description: For each field the later edit wins. The default is now.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        status:
+          $ref: '#/components/schemas/EditablePlanStatus'
+    PatchedStepEditRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        editedAt:
+          type: string
+          format: date-time
+          description: For each field the later edit wins. The default is now.
+        done:
+          type: boolean
+        dueDate:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 2000
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 3
+    PatchedTaskEditRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        editedAt:
+          type: string
+          format: date-time
+          description: For each field the later edit wins. The default is now.
+        done:
+          type: boolean
+        dueDate:
+          type: string
+          format: date
+    Phase:
+      enum:
+      - h72
+      - d30
+      - d90
+      - m6
+      type: string
     PhoneAccess:
       enum:
       - own
       - shared
       - none
+      type: string
+    Plan:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+        assessmentId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          description: Increases with every edit.
+        subjectLabel:
+          type: string
+          nullable: true
+        title:
+          type: string
+          description: Empty until the plan is ready.
+        county:
+          $ref: '#/components/schemas/County'
+        isVeteran:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/PlanStatus'
+        planner:
+          $ref: '#/components/schemas/Planner'
+        generationStage:
+          $ref: '#/components/schemas/GenerationStage'
+        failureCode:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        percentDone:
+          type: integer
+        stepCount:
+          type: integer
+        openStepDueDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: One date for each open step, ascending.
+        summary:
+          type: string
+        subjectType:
+          $ref: '#/components/schemas/SubjectType'
+        transitionType:
+          $ref: '#/components/schemas/TransitionType'
+        releaseDate:
+          type: string
+          format: date
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Step'
+          description: Sorted by `order`.
+        resources:
+          type: array
+          items:
+            $ref: '#/components/schemas/Resource'
+          description: Those that the steps link.
+      required:
+      - assessmentId
+      - county
+      - createdAt
+      - failureCode
+      - generationStage
+      - id
+      - isVeteran
+      - openStepDueDates
+      - percentDone
+      - planner
+      - releaseDate
+      - resources
+      - revision
+      - status
+      - stepCount
+      - steps
+      - subjectLabel
+      - subjectType
+      - summary
+      - title
+      - transitionType
+    PlanListItem:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+        assessmentId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          description: Increases with every edit.
+        subjectLabel:
+          type: string
+          nullable: true
+        title:
+          type: string
+          description: Empty until the plan is ready.
+        county:
+          $ref: '#/components/schemas/County'
+        isVeteran:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/PlanStatus'
+        planner:
+          $ref: '#/components/schemas/Planner'
+        generationStage:
+          $ref: '#/components/schemas/GenerationStage'
+        failureCode:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        percentDone:
+          type: integer
+        stepCount:
+          type: integer
+        openStepDueDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: One date for each open step, ascending.
+      required:
+      - assessmentId
+      - county
+      - createdAt
+      - failureCode
+      - generationStage
+      - id
+      - isVeteran
+      - openStepDueDates
+      - percentDone
+      - planner
+      - revision
+      - status
+      - stepCount
+      - subjectLabel
+      - title
+    PlanStatus:
+      enum:
+      - generating
+      - ready
+      - failed
+      - archived
       type: string
     Planner:
       enum:
@@ -1098,6 +1661,116 @@ components:
       required:
       - email
       - password
+    Step:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+        planId:
+          type: string
+          format: uuid
+        phase:
+          $ref: '#/components/schemas/Phase'
+        order:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/StepKind'
+        category:
+          $ref: '#/components/schemas/Category'
+        title:
+          type: string
+        description:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        isDeadline:
+          type: boolean
+          description: Set by law or by an agency.
+        isBeforeRelease:
+          type: boolean
+        done:
+          type: boolean
+        doneAt:
+          type: string
+          format: date-time
+          nullable: true
+        notes:
+          type: string
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        sourceUrl:
+          type: string
+          nullable: true
+        reviewedOn:
+          type: string
+          format: date
+          nullable: true
+        fallbackLine:
+          allOf:
+          - $ref: '#/components/schemas/FallbackLine'
+          nullable: true
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+      required:
+      - category
+      - description
+      - done
+      - doneAt
+      - dueDate
+      - fallbackLine
+      - id
+      - isBeforeRelease
+      - isDeadline
+      - kind
+      - notes
+      - order
+      - phase
+      - planId
+      - resourceIds
+      - reviewedOn
+      - sourceUrl
+      - tasks
+      - title
+    StepCreateRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated request with the same id adds nothing.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 1000
+        category:
+          $ref: '#/components/schemas/Category'
+        dueDate:
+          type: string
+          format: date
+      required:
+      - category
+      - dueDate
+      - title
+    StepKind:
+      enum:
+      - routine
+      - safety
+      - legal
+      type: string
     SubjectType:
       enum:
       - self
@@ -1113,6 +1786,48 @@ components:
       - federal
       - unknown
       type: string
+    Task:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        done:
+          type: boolean
+      required:
+      - done
+      - dueDate
+      - id
+      - stepId
+      - title
+    TaskCreateRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated request with the same id adds nothing.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dueDate:
+          type: string
+          format: date
+      required:
+      - title
     TransitionType:
       enum:
       - incarceration
