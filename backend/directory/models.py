@@ -1,12 +1,17 @@
 import uuid
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.search import SearchVector, SearchVectorField
 from django.db import models
 
 from core.categories import Category
 from core.constraints import build_choice_constraint
 from core.counties import COUNTIES
 from directory.resource_types import get_resource_type_choices
+
+SEARCH_CONFIG = "english"
+SEARCHED_FIELDS = ("name", "city", "zip", "description", "eligibility")
 
 
 def get_county_choices() -> list[tuple[str, str]]:
@@ -68,11 +73,44 @@ class Resource(models.Model):
     # The last staff edit or check. An import overwrites the row only with newer data.
     staff_updated_on = models.DateField(null=True, editable=False)
 
+    search_vector = models.GeneratedField(
+        expression=SearchVector(*SEARCHED_FIELDS, config=SEARCH_CONFIG),
+        output_field=SearchVectorField(),
+        db_persist=True,
+    )
+
     class Meta:
         constraints = [build_choice_constraint("county", ["", *COUNTIES])]
+        indexes = [
+            models.Index(fields=["resource_type"], name="resource_type_index"),
+            models.Index(
+                fields=["is_statewide"],
+                condition=models.Q(is_statewide=True),
+                name="resource_statewide_index",
+            ),
+            # Without fastupdate, no search has to scan a pending list after an import.
+            GinIndex(fields=["service_counties"], fastupdate=False, name="resource_area_index"),
+            GinIndex(fields=["search_vector"], fastupdate=False, name="resource_search_index"),
+        ]
 
     def __str__(self) -> str:
         return self.name
+
+
+class SearchWord(models.Model):
+    """A word that occurs in some listing. Misspelled search words are compared with these."""
+
+    word = models.TextField(primary_key=True)
+
+    class Meta:
+        indexes = [
+            GinIndex(
+                fields=["word"],
+                opclasses=["gin_trgm_ops"],
+                fastupdate=False,
+                name="word_trigram_index",
+            )
+        ]
 
 
 class ReportReason(models.TextChoices):

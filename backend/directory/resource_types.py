@@ -13,6 +13,7 @@ class ResourceType:
     description: str
     # Position in the default order; 0 is the most useful.
     rank: int
+    is_regional: bool = False
 
 
 def _load_resource_types() -> dict[str, ResourceType]:

@@ -1,15 +1,24 @@
 from collections.abc import Iterable
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Func, IntegerField, Q, QuerySet, Value
 
-from directory.models import Resource
+from directory.models import Resource, Source
 from directory.resource_types import RESOURCE_TYPES
 
 ResourceJson = dict[str, Any]
 
-_JSON_COLUMNS = (
+_TYPE_RANK = Func(
+    Value(list(RESOURCE_TYPES)),
+    F("resource_type"),
+    template="array_position(%(expressions)s::text)",
+    output_field=IntegerField(),
+)
+DEFAULT_ORDER = (_TYPE_RANK, "name", "key")
+
+JSON_COLUMNS = (
     "id",
     "name",
     "resource_type",
@@ -41,7 +50,8 @@ def _format_address(row: dict[str, Any]) -> str | None:
     return ", ".join(filter(None, [row["street"], row["city"], f"NC {row['zip']}".strip()]))
 
 
-def _format_resource(row: dict[str, Any]) -> ResourceJson:
+def format_resource(row: dict[str, Any]) -> ResourceJson:
+    """Return `row` in the shape of ResourceSerializer, without its per-field overhead."""
     resource_type = RESOURCE_TYPES[row["resource_type"]]
     return {
         "id": str(row["id"]),
@@ -71,17 +81,54 @@ def _format_resource(row: dict[str, Any]) -> ResourceJson:
     }
 
 
-def serialize_resources(*, resources: QuerySet[Resource]) -> list[ResourceJson]:
-    """Return `resources` in the shape of ResourceSerializer, without its per-field overhead."""
-    return [_format_resource(row) for row in resources.values(*_JSON_COLUMNS)]
+def _serialize_resources(resources: QuerySet[Resource]) -> list[ResourceJson]:
+    return [format_resource(row) for row in resources.values(*JSON_COLUMNS)]
 
 
 def get_resources_json(*, resource_ids: Iterable[UUID | str]) -> list[ResourceJson]:
     """Return the resources ordered by key, inactive ones included. Unknown ids are omitted."""
     resources = Resource.objects.filter(id__in=set(resource_ids)).order_by("key")
-    return serialize_resources(resources=resources)
+    return _serialize_resources(resources)
 
 
 def build_service_area_filter(*, county: str) -> Q:
     """Match resources that are located in `county` or serve it."""
     return Q(county=county) | Q(service_counties__contains=[county]) | Q(is_statewide=True)
+
+
+@dataclass(frozen=True)
+class ResourceFilters:
+    county: str = ""
+    category: str = ""
+    veteran: bool = False
+    include_service_area: bool = False
+
+
+def filter_resources(*, filters: ResourceFilters) -> QuerySet[Resource]:
+    resources = Resource.objects.filter(active=True)
+    if filters.county and filters.include_service_area:
+        resources = resources.filter(build_service_area_filter(county=filters.county))
+    elif filters.county:
+        resources = resources.filter(county=filters.county)
+    if filters.category:
+        resources = resources.filter(categories__contains=[filters.category])
+    if filters.veteran:
+        resources = resources.filter(veteran_focused=True)
+    return resources
+
+
+def list_resources(*, filters: ResourceFilters) -> list[ResourceJson]:
+    return _serialize_resources(filter_resources(filters=filters).order_by(*DEFAULT_ORDER))
+
+
+def list_data_credits() -> list[dict[str, Any]]:
+    """Return one credit for each publisher that a listing comes from."""
+    credits_by_publisher: dict[str, dict[str, Any]] = {}
+    sources = Source.objects.filter(id__in=Resource.objects.values("source"))
+    for source in sources.order_by("publisher", "id"):
+        credit = credits_by_publisher.setdefault(
+            source.publisher, {"publisher": source.publisher, "url": source.url, "attributions": []}
+        )
+        if source.attribution and source.attribution not in credit["attributions"]:
+            credit["attributions"].append(source.attribution)
+    return list(credits_by_publisher.values())

@@ -38,6 +38,9 @@ class ResourceSerializer(CamelCaseSerializer):
     is_staff_verified = serializers.BooleanField(help_text="verifiedAt is a staff check.")
     source = serializers.CharField(allow_null=True, help_text="The publisher of the data.")  # type: ignore[assignment]
     active = serializers.BooleanField()
+    relevance = serializers.IntegerField(
+        required=False, help_text="In search results only; a higher value is a better match."
+    )
 
 
 class ResourceFilterSerializer(CamelCaseSerializer):
@@ -53,7 +56,9 @@ class ResourceFilterSerializer(CamelCaseSerializer):
         required=False, help_text="True keeps only veteran-focused resources."
     )
     include_service_area = serializers.BooleanField(
-        required=False, help_text="True adds resources based elsewhere that serve the county."
+        required=False,
+        help_text="True adds resources based elsewhere that serve the county. A search for a "
+        "regional service that the county lacks also gets the nearest ones in other counties.",
     )
 
 

@@ -2,7 +2,7 @@ import pytest
 from django.core.cache import cache
 
 from directory.importing.importer import import_resources
-from directory.models import Resource, Source
+from directory.models import Resource, SearchWord, Source
 from tests.clients import JsonClient, create_client
 from tests.factories import UserFactory
 
@@ -36,3 +36,4 @@ def seed_directory(django_db_setup, django_db_blocker):
     with django_db_blocker.unblock():
         Resource.objects.all().delete()
         Source.objects.all().delete()
+        SearchWord.objects.all().delete()

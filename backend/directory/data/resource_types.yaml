@@ -1,5 +1,6 @@
 # Listed from most to least useful to someone starting over: the order is the usefulness rank.
 # `icon` is a Material Design Icons name. `description` is shown for a listing without its own.
+# `is_regional` lets a search offer this type from a nearby county when the user's county has none.
 
 reentry_council:
   label: Reentry council
@@ -25,6 +26,7 @@ career_center:
   label: Career center
   icon: briefcase-search-outline
   description: Free help to find a job, write a resume and get training.
+  is_regional: true
 social_services:
   label: Social services
   icon: hand-coin-outline
@@ -81,6 +83,7 @@ community_health_center:
   label: Community health center
   icon: hospital-building
   description: A clinic that sees you with or without insurance, with fees based on income.
+  is_regional: true
 free_clinic:
   label: Free clinic or pharmacy
   icon: stethoscope
@@ -89,10 +92,12 @@ va_health:
   label: VA health care
   icon: hospital-box-outline
   description: A VA hospital or clinic for veterans.
+  is_regional: true
 vet_center:
   label: Vet Center
   icon: forum-outline
   description: Free, private counseling for veterans, service members and their families.
+  is_regional: true
 va_benefits:
   label: VA benefits
   icon: file-star-outline
@@ -105,18 +110,22 @@ dmv_office:
   label: DMV office
   icon: card-account-details-outline
   description: Where you get a state ID card or a driver license.
+  is_regional: true
 substance_use_treatment:
   label: Drug and alcohol treatment
   icon: sprout-outline
   description: Treatment and counseling for drug or alcohol use.
+  is_regional: true
 opioid_treatment_program:
   label: Opioid treatment
   icon: pill
   description: Treats opioid use with medicine, such as methadone, and counseling.
+  is_regional: true
 mental_health_clinic:
   label: Mental health clinic
   icon: head-heart-outline
   description: Counseling and treatment for your mental health.
+  is_regional: true
 harm_reduction:
   label: Harm reduction
   icon: shield-plus-outline
@@ -125,6 +134,7 @@ community_college:
   label: Community college
   icon: school-outline
   description: Classes to finish high school, learn a trade or earn a degree.
+  is_regional: true
 adult_literacy:
   label: Adult reading help
   icon: book-open-variant
@@ -137,6 +147,7 @@ vocational_rehabilitation:
   label: Job help with a disability
   icon: human-wheelchair
   description: Helps people with a disability train for, find and keep a job.
+  is_regional: true
 job_search:
   label: Job search
   icon: magnify
@@ -145,6 +156,7 @@ financial_counseling:
   label: Money counseling
   icon: piggy-bank-outline
   description: Advice on budgets, debt, credit and housing costs.
+  is_regional: true
 housing_counseling:
   label: Housing counseling
   icon: home-search-outline
@@ -165,6 +177,7 @@ social_security_office:
   label: Social Security office
   icon: card-text-outline
   description: Where you replace a Social Security card or ask about SSI and disability benefits.
+  is_regional: true
 unemployment_insurance:
   label: Unemployment benefits
   icon: cash-clock
@@ -173,6 +186,7 @@ credit_union:
   label: Credit union
   icon: bank-outline
   description: A member-owned place to open an account, save and build credit.
+  is_regional: true
 register_of_deeds:
   label: Register of deeds
   icon: certificate-outline

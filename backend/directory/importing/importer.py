@@ -9,6 +9,7 @@ from directory.importing.rows import COLUMNS, US_DATE, parse_row
 from directory.importing.table import InvalidFileError, Row, read_rows
 from directory.models import Resource, Source
 from directory.resource_types import DATA_DIRECTORY
+from directory.search.words import add_search_words
 
 SEED_PATH = DATA_DIRECTORY / "resources.csv"
 SOURCES_PATH = DATA_DIRECTORY / "sources.csv"
@@ -92,6 +93,7 @@ def _save_listings(listings: list[dict[str, Any]]) -> ImportResult:
         unique_fields=["key"],
         update_fields=[*field_names, "is_staff_verified"],
     )
+    add_search_words(resources=resources_to_save)
     return result
 
 
