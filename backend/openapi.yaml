@@ -587,6 +587,174 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /resources:
+    get:
+      operationId: listResources
+      description: Active resources, the most useful type first.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - employment
+          - housing
+          - health
+          - education
+          - legal
+          - recovery
+          - transportation
+          - financial
+          - ''
+          type: string
+      - in: query
+        name: county
+        schema:
+          enum:
+          - Alamance
+          - Alexander
+          - Alleghany
+          - Anson
+          - Ashe
+          - Avery
+          - Beaufort
+          - Bertie
+          - Bladen
+          - Brunswick
+          - Buncombe
+          - Burke
+          - Cabarrus
+          - Caldwell
+          - Camden
+          - Carteret
+          - Caswell
+          - Catawba
+          - Chatham
+          - Cherokee
+          - Chowan
+          - Clay
+          - Cleveland
+          - Columbus
+          - Craven
+          - Cumberland
+          - Currituck
+          - Dare
+          - Davidson
+          - Davie
+          - Duplin
+          - Durham
+          - Edgecombe
+          - Forsyth
+          - Franklin
+          - Gaston
+          - Gates
+          - Graham
+          - Granville
+          - Greene
+          - Guilford
+          - Halifax
+          - Harnett
+          - Haywood
+          - Henderson
+          - Hertford
+          - Hoke
+          - Hyde
+          - Iredell
+          - Jackson
+          - Johnston
+          - Jones
+          - Lee
+          - Lenoir
+          - Lincoln
+          - Macon
+          - Madison
+          - Martin
+          - McDowell
+          - Mecklenburg
+          - Mitchell
+          - Montgomery
+          - Moore
+          - Nash
+          - New Hanover
+          - Northampton
+          - Onslow
+          - Orange
+          - Pamlico
+          - Pasquotank
+          - Pender
+          - Perquimans
+          - Person
+          - Pitt
+          - Polk
+          - Randolph
+          - Richmond
+          - Robeson
+          - Rockingham
+          - Rowan
+          - Rutherford
+          - Sampson
+          - Scotland
+          - Stanly
+          - Stokes
+          - Surry
+          - Swain
+          - Transylvania
+          - Tyrrell
+          - Union
+          - Vance
+          - Wake
+          - Warren
+          - Washington
+          - Watauga
+          - Wayne
+          - Wilkes
+          - Wilson
+          - Yadkin
+          - Yancey
+          - ''
+          type: string
+      - in: query
+        name: includeServiceArea
+        schema:
+          type: boolean
+        description: True adds resources based elsewhere that serve the county. A
+          search for a regional service that the county lacks also gets the nearest
+          ones in other counties.
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 100
+        description: Search text. Only the best matches are returned, best first.
+      - in: query
+        name: veteran
+        schema:
+          type: boolean
+        description: True keeps only veteran-focused resources.
+      tags:
+      - resources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Resource'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /resources/{resource_id}:
     get:
       operationId: getResource
@@ -609,6 +777,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Resource'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /resources/{resource_id}/reports:
+    post:
+      operationId: reportResourceProblem
+      description: The report does not record who sent it.
+      parameters:
+      - in: path
+        name: resource_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProblemReportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /resources/credits:
+    get:
+      operationId: listDataCredits
+      tags:
+      - resources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DataCredit'
           description: ''
         4XX:
           description: Refused
@@ -907,6 +1139,24 @@ components:
       - Yadkin
       - Yancey
       type: string
+    DataCredit:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        publisher:
+          type: string
+        url:
+          type: string
+        attributions:
+          type: array
+          items:
+            type: string
+          description: Credit lines that the terms require.
+      required:
+      - attributions
+      - publisher
+      - url
     Draft:
       type: object
       description: Fields are declared in snake_case, and are camelCase in JSON, errors
@@ -1347,6 +1597,15 @@ components:
       - chat
       - catalog
       type: string
+    ProblemReportRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        reason:
+          $ref: '#/components/schemas/Reason'
+      required:
+      - reason
     Profile:
       type: object
       description: Fields are declared in snake_case, and are camelCase in JSON, errors
@@ -1413,6 +1672,15 @@ components:
           type: string
           format: uuid
           nullable: true
+    Reason:
+      enum:
+      - wrong_phone
+      - wrong_address
+      - wrong_hours
+      - broken_website
+      - closed
+      - service_not_offered
+      type: string
     ReleaseStatus:
       enum:
       - pre_release
@@ -1531,6 +1799,9 @@ components:
           description: The publisher of the data.
         active:
           type: boolean
+        relevance:
+          type: integer
+          description: In search results only; a higher value is a better match.
       required:
       - active
       - address
