@@ -1,0 +1,33 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+
+const MAX_ROW_FONT_SCALE = 1.3;
+
+interface ButtonRowProps {
+  children: ReactNode;
+  /** The relative width of each child. Widths are equal by default. */
+  weights?: readonly number[];
+}
+
+/** Lays buttons side by side, or stacks them when the system text size is large. */
+export function ButtonRow({ children, weights }: ButtonRowProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  if (fontScale > MAX_ROW_FONT_SCALE) return <View style={styles.column}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={index} style={{ flex: weights?.[index] ?? 1 }}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.sm },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** Shown below the control while there is no `error`. */
+  hint?: string;
+  error?: string;
+}
+
+/** Puts a label above a control, and its hint or error and a counter below. */
+export function Field({
+  label,
+  hint,
+  error,
+  counter,
+  children,
+}: FieldProps & { counter?: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
+      {children}
+      {!!(error || hint || counter) && (
+        <View style={styles.footer}>
+          <View style={styles.message}>
+            {error ? <FieldError message={error} /> : <Text variant="secondary">{hint}</Text>}
+          </View>
+          {!!counter && <Text variant="secondary">{counter}</Text>}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  field: { gap: spacing.xs + spacing.xxs },
+  label: { paddingHorizontal: spacing.xs },
+  footer: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xs },
+  message: { flex: 1 },
+}));
