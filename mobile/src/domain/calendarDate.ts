@@ -34,3 +34,7 @@ export function formatShortDate(date: CalendarDate, today: CalendarDate): string
 export function formatLongDate(date: CalendarDate): string {
   return format(parseCalendarDate(date), 'MMMM d, yyyy');
 }
+
+export function compareCalendarDates(left: CalendarDate, right: CalendarDate): number {
+  return Number(left > right) - Number(left < right);
+}
