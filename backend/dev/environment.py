@@ -1,6 +1,7 @@
 """Local defaults for the variables that production requires."""
 
 import os
+from pathlib import Path
 
 DEFAULTS = {
     "SECRET_KEY": "development-only-secret-key",
@@ -8,6 +9,7 @@ DEFAULTS = {
     "ALLOWED_HOSTS": "*",
     "DATABASE_URL": "postgres://127.0.0.1:5432/stepwell_dev",
     "REDIS_URL": "redis://127.0.0.1:6379/0",
+    "MEDIA_ROOT": str(Path(__file__).resolve().parents[1] / "var" / "media"),
     "PLAN_MODEL": "catalog",
 }
 

@@ -117,3 +117,13 @@ class Task(models.Model):
     due_date = models.DateField()
     done = models.BooleanField(default=False)
     field_timestamps = models.JSONField(default=dict)
+
+
+class Attachment(models.Model):
+    """A photo on a step. plans.attachments.files stores its encrypted JPEG."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    step = models.ForeignKey(Step, on_delete=models.CASCADE, related_name="attachments")
+    file_name = models.CharField(max_length=100)
+    byte_count = models.PositiveIntegerField()
+    created_at = models.DateTimeField(default=timezone.now)

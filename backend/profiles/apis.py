@@ -1,3 +1,4 @@
+from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -7,7 +8,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_user
 from accounts.throttles import AccountExportThrottle
 from profiles.deletion import delete_account
-from profiles.export import export_account
+from profiles.export import export_account, render_export
 from profiles.selectors import get_profile
 from profiles.serializers import (
     AccountDeletionSerializer,
@@ -43,6 +44,8 @@ class AccountExportApi(APIView):
     throttle_classes = (AccountExportThrottle,)
 
     @extend_schema(operation_id="exportAccount", responses=OpenApiTypes.OBJECT)
-    def get(self, request: Request) -> Response:
-        """Everything held about the user: the account, and one array of rows per table."""
-        return Response(export_account(user=get_user(request)))
+    def get(self, request: Request) -> StreamingHttpResponse:
+        """Everything held about the user: the account, an array of rows per table, and photos."""
+        user = get_user(request)
+        chunks = render_export(user=user, export=export_account(user=user))
+        return StreamingHttpResponse(chunks, content_type="application/json")

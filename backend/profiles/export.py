@@ -1,14 +1,19 @@
+from base64 import b64encode
+from collections.abc import Iterator
 from typing import Any
 
 from django.contrib.admin.models import LogEntry
 from django.db.models import Model, QuerySet
+from django.http import Http404
 from django.utils import timezone
 from pydantic.alias_generators import to_camel
+from rest_framework.renderers import JSONRenderer
 
 from accounts.models import DeviceToken, PasswordResetCode, User
 from assessments.models import AssessmentDraft
 from generation.models import GenerationLog
-from plans.models import Plan, Step, Task
+from plans.attachments.selectors import get_attachment_jpeg
+from plans.models import Attachment, Plan, Step, Task
 
 # Key in the export -> the model and its lookup of the owning user.
 EXPORTED_TABLES: dict[str, tuple[type[Model], str]] = {
@@ -18,6 +23,7 @@ EXPORTED_TABLES: dict[str, tuple[type[Model], str]] = {
     "plans": (Plan, "user"),
     "steps": (Step, "plan__user"),
     "tasks": (Task, "step__plan__user"),
+    "attachments": (Attachment, "step__plan__user"),
     "generationLogs": (GenerationLog, "user"),
     "staffActions": (LogEntry, "user"),
 }
@@ -46,3 +52,19 @@ def export_account(*, user: User) -> dict[str, Any]:
             for key, (model, user_lookup) in EXPORTED_TABLES.items()
         },
     }
+
+
+def render_export(*, user: User, export: dict[str, Any]) -> Iterator[bytes]:
+    """Yield `export` as JSON with a `photos` array added, holding one photo in memory at a time."""
+    render_json = JSONRenderer().render
+    yield render_json(export).removesuffix(b"}") + b',"photos":['
+    separator = b""
+    for attachment in sorted(export["attachments"], key=lambda row: row["createdAt"]):
+        try:
+            jpeg = get_attachment_jpeg(user=user, attachment_id=attachment["id"])
+        except Http404:  # Deleted during the download.
+            continue
+        photo = {"attachmentId": attachment["id"], "jpegBase64": b64encode(jpeg)}
+        yield separator + render_json(photo)
+        separator = b","
+    yield b"]}"

@@ -12,6 +12,11 @@ def _flush_redis():
     cache.clear()
 
 
+@pytest.fixture(autouse=True)
+def _use_temporary_media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+
+
 @pytest.fixture
 def user(db):
     return UserFactory()

@@ -10,7 +10,8 @@ from assessments.models import AssessmentDraft
 from directory.models import Resource
 from generation.models import GenerationLog
 from generation.quota import get_quota_month
-from plans.models import Plan, Step, Task
+from plans.attachments.files import write_file
+from plans.models import Attachment, Plan, Step, Task
 
 PASSWORD = "correct horse battery"
 
@@ -86,6 +87,15 @@ class TaskFactory(DjangoModelFactory):
     order = factory.Sequence(lambda index: index)
     title = factory.Sequence(lambda index: f"Test task {index}")
     due_date = factory.SelfAttribute("step.due_date")
+
+
+class AttachmentFactory(DjangoModelFactory):
+    class Meta:
+        model = Attachment
+
+    step = factory.SubFactory(StepFactory)
+    file_name = factory.LazyFunction(lambda: write_file(content=b"jpeg"))
+    byte_count = 4
 
 
 class GenerationLogFactory(DjangoModelFactory):

@@ -1,5 +1,7 @@
 """Finds the tables that hold a user's data, and fills every one of them."""
 
+import json
+
 from django.apps import apps
 from django.contrib.admin.models import ADDITION, LogEntry
 from django.contrib.auth.models import Group, Permission
@@ -7,7 +9,13 @@ from django.contrib.auth.models import Group, Permission
 from accounts.models import User
 from accounts.password_reset import send_reset_code
 from accounts.tokens import create_token
-from tests.factories import GenerationLogFactory, PlanFactory, StepFactory, TaskFactory
+from tests.factories import (
+    AttachmentFactory,
+    GenerationLogFactory,
+    PlanFactory,
+    StepFactory,
+    TaskFactory,
+)
 
 
 def refers_to_user(model, visited_models=frozenset()):
@@ -36,4 +44,9 @@ def create_user_data(user):
     plan = PlanFactory(user=user, subject_label="J. D.", assessment__answers={"county": "Wake"})
     GenerationLogFactory(user=user, plan=plan)
     step = StepFactory(plan=plan, notes="Café at 9")
+    AttachmentFactory(step=step)
     return TaskFactory(step=step)
+
+
+def get_export(client):
+    return json.loads(client.get("/account/export").getvalue())

@@ -50,6 +50,9 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 STATIC_URL = "static/"
+# Holds the encrypted photos, which are served only through the API.
+MEDIA_ROOT = read_required("MEDIA_ROOT")
+FILE_UPLOAD_PERMISSIONS = 0o600
 
 # Limits a JSON or form body, and the fields of a multipart body other than files.
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
@@ -104,6 +107,10 @@ CELERY_WORKER_CONCURRENCY = 64
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "delete-orphan-files": {
+        "task": "plans.tasks.delete_orphan_files_task",
+        "schedule": 60 * 60,
+    },
     "purge-expired-credentials": {
         "task": "accounts.tasks.purge_expired_credentials_task",
         "schedule": 60 * 60,

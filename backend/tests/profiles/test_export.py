@@ -3,7 +3,7 @@ import pytest
 from accounts.models import User
 from profiles.export import EXPORTED_TABLES
 from tests.factories import UserFactory
-from tests.user_data import USER_MODELS, create_user_data
+from tests.user_data import USER_MODELS, create_user_data, get_export
 
 # Staff permissions are grants by the operator, and hold nothing that a user supplied.
 PERMISSION_MODELS = {User.groups.through, User.user_permissions.through}
@@ -20,7 +20,7 @@ def test_export_holds_every_row_of_the_user_and_no_other(client, user):
     expected_counts = {key: model.objects.count() for key, (model, _) in EXPORTED_TABLES.items()}
     create_user_data(UserFactory())
 
-    export = client.get("/account/export").json()
+    export = get_export(client)
 
     assert {key: len(export[key]) for key in EXPORTED_TABLES} == expected_counts
 
@@ -28,7 +28,7 @@ def test_export_holds_every_row_of_the_user_and_no_other(client, user):
 def test_export_is_decrypted(client, user):
     create_user_data(user)
 
-    export = client.get("/account/export").json()
+    export = get_export(client)
 
     assert export["account"]["email"] == user.email
     assert export["drafts"][0]["answers"] == {"county": "Wake"}
@@ -40,9 +40,9 @@ def test_export_is_decrypted(client, user):
 def test_export_omits_credential_hashes(client, user, lookup):
     create_user_data(user)
 
-    response = client.get("/account/export")
+    export = get_export(client)
 
-    assert User.objects.values_list(lookup, flat=True).first() not in response.text
+    assert User.objects.values_list(lookup, flat=True).first() not in str(export)
 
 
 def test_export_is_throttled(client):

@@ -5,6 +5,7 @@ from django.apps import apps
 from django.core.management.base import BaseCommand, CommandError
 
 from core.key_rotation import get_encrypted_field_names, reencrypt_model
+from plans.attachments.files import reencrypt_files
 
 
 class Command(BaseCommand):
@@ -22,3 +23,10 @@ class Command(BaseCommand):
                     f"{model._meta.label} has a value that FIELD_ENCRYPTION_KEYS cannot decrypt."
                 ) from None
             self.stdout.write(f"{model._meta.label}: {row_count} rows re-encrypted")
+        try:
+            file_count = reencrypt_files()
+        except InvalidToken:
+            raise CommandError(
+                "MEDIA_ROOT has a file that FIELD_ENCRYPTION_KEYS cannot decrypt."
+            ) from None
+        self.stdout.write(f"MEDIA_ROOT: {file_count} files re-encrypted")
