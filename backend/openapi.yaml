@@ -34,8 +34,8 @@ paths:
   /account/export:
     get:
       operationId: exportAccount
-      description: 'Everything held about the user: the account, and one array of
-        rows per table.'
+      description: 'Everything held about the user: the account, an array of rows
+        per table, and photos.'
       tags:
       - account
       security:
@@ -48,6 +48,68 @@ paths:
                 type: object
                 additionalProperties: {}
           description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{attachment_id}:
+    get:
+      operationId: getAttachment
+      parameters:
+      - in: path
+        name: attachment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAttachment
+      parameters:
+      - in: path
+        name: attachment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused
           content:
@@ -925,6 +987,83 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /steps/{step_id}/attachments:
+    get:
+      operationId: listAttachments
+      description: The step's photos, oldest first.
+      parameters:
+      - in: path
+        name: step_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - steps
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Attachment'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: addAttachment
+      description: |-
+        400 `not_an_image`; 413 `file_too_large` or `too_many_pixels`; 409
+        `attachment_limit_reached` or `storage_limit_reached`.
+      parameters:
+      - in: path
+        name: step_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - steps
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /steps/{step_id}/tasks:
     post:
       operationId: addTask
@@ -1019,6 +1158,38 @@ components:
           type: boolean
       required:
       - deleted
+    Attachment:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+        byteCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - byteCount
+      - createdAt
+      - id
+    AttachmentUploadRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a retry safe.
+        file:
+          type: string
+          format: binary
+          description: A JPEG, PNG or WebP image.
+      required:
+      - file
     BudgetLevel:
       enum:
       - none
