@@ -97,6 +97,15 @@ class Resource(models.Model):
         return self.name
 
 
+class ReviewQueueItem(Resource):
+    """Gives the reported and outdated listings their own page in the admin."""
+
+    class Meta:
+        proxy = True
+        verbose_name = "listing to review"
+        verbose_name_plural = "review queue"
+
+
 class SearchWord(models.Model):
     """A word that occurs in some listing. Misspelled search words are compared with these."""
 

@@ -10,13 +10,13 @@ from directory.resource_types import RESOURCE_TYPES
 
 ResourceJson = dict[str, Any]
 
-_TYPE_RANK = Func(
+TYPE_RANK = Func(
     Value(list(RESOURCE_TYPES)),
     F("resource_type"),
     template="array_position(%(expressions)s::text)",
     output_field=IntegerField(),
 )
-DEFAULT_ORDER = (_TYPE_RANK, "name", "key")
+DEFAULT_ORDER = (TYPE_RANK, "name", "key")
 
 JSON_COLUMNS = (
     "id",

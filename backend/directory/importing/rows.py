@@ -7,6 +7,7 @@ from functools import partial
 from typing import Any
 
 from django.core.exceptions import ValidationError
+from django.core.validators import ProhibitNullCharactersValidator
 
 from core.categories import Category
 from core.counties import COUNTIES
@@ -68,6 +69,7 @@ def _parse_date(text: str) -> date | None:
 def _parse_text(column: str, text: str) -> str:
     """Apply the model field's own rules: required, maximum length, slug or URL format."""
     field: Any = Resource._meta.get_field(column)
+    ProhibitNullCharactersValidator()(text)
     if text or not field.blank:
         field.clean(text, None)
     return text

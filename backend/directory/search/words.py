@@ -11,7 +11,7 @@ from django.utils.text import slugify
 from directory.models import SEARCHED_FIELDS, Resource, SearchWord
 
 MIN_CORRECTED_LENGTH = 4
-MIN_CORRECTION_RATIO = 0.8
+MIN_CORRECTION_RATIO = 0.82
 MAX_CORRECTION_CANDIDATES = 10
 
 
