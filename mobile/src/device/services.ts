@@ -1,12 +1,36 @@
+import { type Clipboard, nativeClipboard } from './clipboard';
+import { type CryptoService, nativeCrypto } from './crypto';
 import { type Haptics, nativeHaptics } from './haptics';
+import { type KeyValueStore, nativeKeyValueStore } from './keyValueStore';
+import { type Links, nativeLinks } from './links';
+import { nativeNetwork, type Network } from './network';
+import { nativeSecureStore, type SecureStore } from './secureStore';
+import { createNativeServer, type Server } from './server';
+import { nativeSplashScreen, type SplashScreen } from './splashScreen';
 
 /** Everything that the app needs from the phone. The entry point supplies the implementations. */
 export interface DeviceServices {
+  clipboard: Clipboard;
+  crypto: CryptoService;
   haptics: Haptics;
+  keyValueStore: KeyValueStore;
+  links: Links;
+  network: Network;
+  secureStore: SecureStore;
+  server: Server;
+  splashScreen: SplashScreen;
 }
 
 export function createDeviceServices(): DeviceServices {
   return {
+    clipboard: nativeClipboard,
+    crypto: nativeCrypto,
     haptics: nativeHaptics,
+    keyValueStore: nativeKeyValueStore,
+    links: nativeLinks,
+    network: nativeNetwork,
+    secureStore: nativeSecureStore,
+    server: createNativeServer(),
+    splashScreen: nativeSplashScreen,
   };
 }
