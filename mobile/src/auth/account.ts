@@ -1,0 +1,46 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+
+import { createApiClient } from '@/api/client';
+import type { Session } from '@/api/generated/schema';
+import { createQueryClient } from '@/api/queryClient';
+import { restoreSavedQueries, type SavedQueries } from '@/api/savedQueries';
+import { loadServerClock, type ServerClock } from '@/api/serverClock';
+import type { DeviceServices } from '@/device/services';
+import type { AccountStorage } from '@/storage/accountStorage';
+
+/** Everything that belongs to the signed-in user. No part of it is shared between accounts. */
+export interface Account extends Session {
+  api: AxiosInstance;
+  clock: ServerClock;
+  queryClient: QueryClient;
+  savedQueries: SavedQueries;
+  storage: AccountStorage;
+}
+
+/** Loads the account from the phone. It makes no request. */
+export async function loadAccount(
+  services: DeviceServices,
+  session: Session,
+  storage: AccountStorage,
+  onUnauthorized: (account: Account) => void,
+): Promise<Account> {
+  const queryClient = createQueryClient();
+  const [clock, savedQueries] = await Promise.all([
+    loadServerClock(storage),
+    restoreSavedQueries(queryClient, storage, services.crypto.createUuid),
+  ]);
+  const api = createApiClient(services.server, {
+    token: session.token,
+    onServerTime: clock.synchronize,
+    onUnauthorized: () => onUnauthorized(account),
+  });
+  const account: Account = { ...session, api, clock, queryClient, savedQueries, storage };
+  return account;
+}
+
+/** Releases the account's memory and leaves its stored data intact. */
+export function unloadAccount(account: Account): void {
+  account.savedQueries.stop();
+  account.queryClient.clear();
+}

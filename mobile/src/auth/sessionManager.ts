@@ -1,0 +1,98 @@
+import type { Session } from '@/api/generated/schema';
+import type { DeviceServices } from '@/device/services';
+import {
+  type AccountStorage,
+  createAccountStorage,
+  openAccountStorage,
+} from '@/storage/accountStorage';
+
+import { type Account, loadAccount, unloadAccount } from './account';
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; account: Account };
+
+const TOKEN_KEY = 'token';
+// Kept outside the secure store: the iOS keychain outlives an uninstall, and this value does not.
+const USER_ID_KEY = 'userId';
+
+export class SessionManager {
+  private state: SessionState = { status: 'loading' };
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly services: DeviceServices) {}
+
+  getState = (): SessionState => this.state;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Resumes the stored session, if any, without a request. */
+  async restore(): Promise<void> {
+    const { keyValueStore, secureStore } = this.services;
+    try {
+      const [userId, token] = await Promise.all([
+        keyValueStore.getItem(USER_ID_KEY),
+        secureStore.getItem(TOKEN_KEY).catch(() => null),
+      ]);
+      const storage = userId ? await openAccountStorage(this.services, userId) : null;
+      if (userId && token && storage) return await this.activate({ userId, token }, storage);
+      this.setState({ status: 'signedOut', hasExpired: storage !== null });
+      await secureStore.removeItem(TOKEN_KEY);
+    } catch {
+      // Stored data is left in place, and opens again when the same user signs in.
+      this.setState({ status: 'signedOut', hasExpired: false });
+    }
+  }
+
+  /** Starts the session that sign-in or sign-up returned. */
+  async start(session: Session): Promise<void> {
+    const storage =
+      (await openAccountStorage(this.services, session.userId)) ??
+      (await createAccountStorage(this.services, session.userId));
+    await this.services.keyValueStore.setItem(USER_ID_KEY, session.userId);
+    await this.services.secureStore.setItem(TOKEN_KEY, session.token);
+    await this.activate(session, storage);
+  }
+
+  /** Erases the account's data from the phone, and revokes the token if the server is reachable. */
+  async signOut(): Promise<void> {
+    if (this.state.status !== 'signedIn') return;
+    const { account } = this.state;
+    account.api.post('/auth/signout').catch(() => undefined);
+    await this.erase(account);
+  }
+
+  async erase(account: Account): Promise<void> {
+    await Promise.all([
+      this.deactivate(account, { hasExpired: false }),
+      this.services.keyValueStore.removeItem(USER_ID_KEY),
+      account.storage.erase(),
+    ]);
+  }
+
+  private async activate(session: Session, storage: AccountStorage): Promise<void> {
+    const account = await loadAccount(this.services, session, storage, this.handleUnauthorized);
+    this.setState({ status: 'signedIn', account });
+  }
+
+  private async deactivate(account: Account, { hasExpired }: { hasExpired: boolean }) {
+    this.setState({ status: 'signedOut', hasExpired });
+    unloadAccount(account);
+    await this.services.secureStore.removeItem(TOKEN_KEY);
+  }
+
+  /** Removes only the token, so that unsent edits are sent when the same user signs in again. */
+  private handleUnauthorized = (account: Account): void => {
+    if (this.state.status !== 'signedIn' || this.state.account !== account) return;
+    void this.deactivate(account, { hasExpired: true });
+  };
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.listeners.forEach((listener) => listener());
+  }
+}

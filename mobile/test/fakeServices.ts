@@ -1,0 +1,32 @@
+import type { Profile } from '@/api/generated/schema';
+import type { DeviceServices } from '@/device/services';
+
+import { createFakeNetwork } from './fakes/network';
+import { createFakeServer } from './fakes/server';
+import { createFakeStore, fakeCrypto } from './fakes/storage';
+import { buildProfile } from './profile';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** One phone, and a server that holds an account with no plans. */
+export function createFakeServices(profileOverrides: Partial<Profile> = {}) {
+  const network = createFakeNetwork();
+  const server = createFakeServer(network);
+  const profile = buildProfile(profileOverrides);
+  server.handle('GET /profile', () => profile);
+  server.handle('PUT /profile', ({ body }) => Object.assign(profile, body));
+  server.handle('GET /plans', () => []);
+  server.handle('GET /drafts', () => []);
+
+  return {
+    clipboard: { copyText: jest.fn(async () => true) },
+    crypto: fakeCrypto,
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    keyValueStore: createFakeStore(),
+    links: { openUrl: jest.fn(async () => true), openSettings: jest.fn(async () => undefined) },
+    network,
+    secureStore: createFakeStore(),
+    server,
+    splashScreen: { preventAutoHide: jest.fn(), hide: jest.fn() },
+  } satisfies DeviceServices;
+}
