@@ -12,6 +12,7 @@ export type TabParams = {
 export type StackParams = {
   Welcome: undefined;
   ResetPassword: { email: string };
+  ProfileLoading: undefined;
   RoleSelect: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** Without `draftId`, the screen starts a new draft. */

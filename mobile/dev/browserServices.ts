@@ -1,0 +1,36 @@
+import { nativeClipboard } from '@/device/clipboard';
+import { nativeCrypto } from '@/device/crypto';
+import type { DeviceServices } from '@/device/services';
+
+import { browserNetwork } from './browserNetwork';
+import { createBrowserStore } from './browserStore';
+
+declare global {
+  interface Window {
+    /** Set by the end-to-end tests, whose API has its own port. */
+    previewApiUrl?: string;
+  }
+}
+
+const doNothing = () => undefined;
+
+export function createBrowserServices(): DeviceServices {
+  return {
+    // expo-clipboard and expo-crypto have browser implementations of their own.
+    clipboard: nativeClipboard,
+    crypto: nativeCrypto,
+    haptics: { playSelection: doNothing, playSuccess: doNothing },
+    keyValueStore: createBrowserStore('storage/'),
+    links: {
+      openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+      openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    },
+    network: browserNetwork,
+    secureStore: createBrowserStore('secure/'),
+    server: {
+      url: window.previewApiUrl ?? `http://${window.location.hostname}:8000`,
+      openSocket: (url) => new WebSocket(url),
+    },
+    splashScreen: { preventAutoHide: doNothing, hide: doNothing },
+  };
+}

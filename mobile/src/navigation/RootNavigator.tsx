@@ -1,0 +1,41 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect } from 'react';
+
+import { useConnectivityEvents } from '@/api/connectivity';
+import { AccountContext, useSessionState } from '@/auth/SessionContext';
+import { useDevice } from '@/device/DeviceContext';
+import { useNavigationTheme } from '@/theme/navigationTheme';
+
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+const DOCUMENT_TITLE = { enabled: false };
+
+export function RootNavigator(): ReactNode {
+  const { splashScreen } = useDevice();
+  const session = useSessionState();
+  const theme = useNavigationTheme();
+  useConnectivityEvents();
+
+  const isLoading = session.status === 'loading';
+  useEffect(() => {
+    if (!isLoading) splashScreen.hide();
+  }, [isLoading, splashScreen]);
+  if (isLoading) return null;
+
+  // The key discards the navigation state whenever the account changes.
+  return (
+    <NavigationContainer key={session.status} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      {session.status === 'signedIn' ? (
+        <AccountContext value={session.account}>
+          <QueryClientProvider client={session.account.queryClient}>
+            <SignedInNavigator />
+          </QueryClientProvider>
+        </AccountContext>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </NavigationContainer>
+  );
+}
