@@ -1,16 +1,7 @@
-from urllib.parse import urlsplit
+from dev.isolation import isolate_environment
 
-from dev.environment import set_default_environment
-
-set_default_environment()
-
-import os  # noqa: E402
-
-TEST_REDIS_INDEX = 14
-os.environ["REDIS_URL"] = (
-    urlsplit(os.environ["REDIS_URL"])._replace(path=f"/{TEST_REDIS_INDEX}").geturl()
-)
-os.environ["PLAN_MODEL"] = "catalog"
+# pytest-django creates its own database, named test_<name>.
+isolate_environment(redis_index=14)
 
 from config.settings.base import *  # noqa: E402, F403
 
