@@ -2,6 +2,8 @@ import { nativeClipboard } from '@/device/clipboard';
 import { nativeCrypto } from '@/device/crypto';
 import type { DeviceServices } from '@/device/services';
 
+import { browserLocation } from './browserLocation';
+import { BrowserMapView } from './BrowserMapView';
 import { browserNetwork } from './browserNetwork';
 import { createBrowserStore } from './browserStore';
 
@@ -25,6 +27,8 @@ export function createBrowserServices(): DeviceServices {
       openUrl: async (url) => window.open(url, '_blank', 'noopener'),
       openSettings: async () => window.alert('On a phone, this opens the system settings.'),
     },
+    location: browserLocation,
+    MapView: BrowserMapView,
     network: browserNetwork,
     secureStore: createBrowserStore('secure/'),
     server: {

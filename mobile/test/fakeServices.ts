@@ -1,6 +1,8 @@
 import type { Profile } from '@/api/generated/schema';
 import type { DeviceServices } from '@/device/services';
 
+import { createFakeLocation } from './fakes/location';
+import { createFakeMapView } from './fakes/mapView';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeServer } from './fakes/server';
 import { createFakeStore, fakeCrypto } from './fakes/storage';
@@ -24,6 +26,8 @@ export function createFakeServices(profileOverrides: Partial<Profile> = {}) {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     keyValueStore: createFakeStore(),
     links: { openUrl: jest.fn(async () => true), openSettings: jest.fn(async () => undefined) },
+    location: createFakeLocation(),
+    MapView: createFakeMapView(),
     network,
     secureStore: createFakeStore(),
     server,

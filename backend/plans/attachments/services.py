@@ -49,7 +49,9 @@ def _check_capacity(*, user: User, step_id: UUID, byte_count: int) -> None:
         )
 
 
-def add_attachment(*, user: User, step_id: UUID, id: UUID, file: UploadedFile) -> Attachment:
+def add_attachment(
+    *, user: User, step_id: UUID, id: UUID, file: "UploadedFile[bytes]"
+) -> Attachment:
     """Store the image in `file`. Repeating a request with the same `id` stores nothing more."""
     if attachment := _find_repeated_upload(user=user, step_id=step_id, attachment_id=id):
         return attachment

@@ -3,6 +3,8 @@ import { type CryptoService, nativeCrypto } from './crypto';
 import { type Haptics, nativeHaptics } from './haptics';
 import { type KeyValueStore, nativeKeyValueStore } from './keyValueStore';
 import { type Links, nativeLinks } from './links';
+import { type LocationService, nativeLocation } from './location';
+import { type MapView, NativeMapView } from './mapView';
 import { nativeNetwork, type Network } from './network';
 import { nativeSecureStore, type SecureStore } from './secureStore';
 import { createNativeServer, type Server } from './server';
@@ -15,6 +17,8 @@ export interface DeviceServices {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   links: Links;
+  location: LocationService;
+  MapView: MapView;
   network: Network;
   secureStore: SecureStore;
   server: Server;
@@ -28,6 +32,8 @@ export function createDeviceServices(): DeviceServices {
     haptics: nativeHaptics,
     keyValueStore: nativeKeyValueStore,
     links: nativeLinks,
+    location: nativeLocation,
+    MapView: NativeMapView,
     network: nativeNetwork,
     secureStore: nativeSecureStore,
     server: createNativeServer(),

@@ -1,0 +1,138 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { County } from '@/api/generated/schema';
+import { useDevice } from '@/device/DeviceContext';
+import type { MapInsets } from '@/device/mapMessages';
+import type { MapCamera, MapPin } from '@/device/mapView';
+import { getCountyBounds } from '@/domain/countyOutlines';
+import type { Coordinates } from '@/domain/distance';
+import { darkMapColors, lightMapColors } from '@/theme/mapColors';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { Spinner } from '../Spinner';
+import { Text } from '../Text';
+import { useStyles } from './styles';
+
+export const MAP_LOAD_TIMEOUT_MS = 15_000;
+/** Larger labels would collide, and MapLibre hides those that do. */
+const MAX_LABEL_SCALE = 1.4;
+
+interface ResourceMapProps {
+  pins: MapPin[];
+  county: County | null;
+  selectedPinId: string | null;
+  userPosition: Coordinates | null;
+  insets: MapInsets;
+  onSelectPins: (pinIds: string[]) => void;
+  /** Called when the user asks for their position and `userPosition` is null. */
+  onLocate: () => void;
+  onShowList: () => void;
+}
+
+export function ResourceMap({
+  onSelectPins,
+  onLocate,
+  onShowList,
+  ...content
+}: ResourceMapProps): ReactElement {
+  const { county, insets, userPosition } = content;
+  const { t } = useTranslation(['map', 'common']);
+  const { MapView } = useDevice();
+  const { dark } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const styles = useStyles();
+  const [status, setStatus] = useState<'loading' | 'rendered' | 'failed'>('loading');
+  const cameraRef = useRef<MapCamera>(null);
+  const isAwaitingPositionRef = useRef(false);
+
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const timer = setTimeout(() => setStatus('failed'), MAP_LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
+
+  useEffect(() => {
+    if (!userPosition || !isAwaitingPositionRef.current) return;
+    isAwaitingPositionRef.current = false;
+    cameraRef.current?.centerOn(userPosition);
+  }, [userPosition]);
+
+  function centerOnUser(): void {
+    if (userPosition) return cameraRef.current?.centerOn(userPosition);
+    isAwaitingPositionRef.current = true;
+    onLocate();
+  }
+
+  if (status === 'failed') {
+    return (
+      <View style={styles.map}>
+        <ScrollView style={[styles.overlay, insets]} contentContainerStyle={styles.error}>
+          <EmptyState
+            title={t('error.title')}
+            message={t('error.message')}
+            action={{ label: t('error.showList'), onPress: onShowList }}
+          >
+            <Button
+              variant="text"
+              label={t('common:actions.retry')}
+              onPress={() => setStatus('loading')}
+            />
+          </EmptyState>
+        </ScrollView>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.map}>
+      <MapView
+        cameraRef={cameraRef}
+        scene={{
+          ...content,
+          countyBounds: getCountyBounds(county),
+          colors: dark ? darkMapColors : lightMapColors,
+          fontScale: Math.min(fontScale, MAX_LABEL_SCALE),
+        }}
+        onSelectPins={onSelectPins}
+        onRendered={() => setStatus('rendered')}
+        onError={() => setStatus('failed')}
+      />
+      {status === 'loading' ? (
+        <View style={[styles.overlay, styles.loading, insets]}>
+          <Spinner size="large" label={t('loading')} />
+        </View>
+      ) : (
+        <View pointerEvents="box-none" style={[styles.overlay, insets]}>
+          <Text variant="caption" maxFontSizeMultiplier={1} style={styles.attribution}>
+            {t('attribution')}
+          </Text>
+          <View pointerEvents="box-none" style={styles.controls}>
+            <IconButton
+              variant="floating"
+              icon="crosshairs-gps"
+              label={t('locate')}
+              onPress={centerOnUser}
+            />
+            <IconButton
+              variant="floating"
+              icon="plus"
+              label={t('zoomIn')}
+              onPress={() => cameraRef.current?.zoomIn()}
+            />
+            <IconButton
+              variant="floating"
+              icon="minus"
+              label={t('zoomOut')}
+              onPress={() => cameraRef.current?.zoomOut()}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
