@@ -18,6 +18,7 @@ needs:
     prefer: [suicide, crisis]
     urgent: true
     phrases: >-
+      dont want to be alive, wish i was dead, wish i were dead, hang myself, shoot myself,
       suicide, suicidal, kill myself, kill himself, kill herself, hurt myself, harm myself,
       cut myself, self harm, end my life, end it all, take my life, want to die, wanna die,
       dont want to live, dont want to be here, cant go on, no reason to live, better off dead, 988,
