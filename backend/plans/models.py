@@ -34,6 +34,30 @@ class GenerationStage(models.TextChoices):
     SCHEDULING = "scheduling"
 
 
+class FailureCode(models.TextChoices):
+    TIMEOUT = "timeout"
+    REFUSAL = "refusal"
+    TRUNCATED_REPLY = "truncated_reply"
+    TRUNCATED_PROMPT = "truncated_prompt"
+    EMPTY_REPLY = "empty_reply"
+    INVALID_REPLY = "invalid_reply"
+    MODEL_UNAUTHORIZED = "model_unauthorized"
+    MODEL_RATE_LIMITED = "model_rate_limited"
+    MODEL_ERROR = "model_error"
+    MODEL_UNREACHABLE = "model_unreachable"
+    INVALID_ANSWERS = "invalid_answers"
+    QUEUE_UNAVAILABLE = "queue_unavailable"
+    INTERNAL_ERROR = "internal_error"
+
+
+class Anchor(models.TextChoices):
+    """The date that a step's day_offset counts from."""
+
+    # The release date, or the plan's creation date if that is later.
+    RELEASE = "release"
+    CREATION = "creation"
+
+
 class Phase(models.TextChoices):
     H72 = "h72"
     D30 = "d30"
@@ -91,12 +115,19 @@ class Step(models.Model):
     description = EncryptedTextField(default="")
     notes = EncryptedTextField(default="")
     resource_ids = EncryptedJsonField(default=list)
-    # {key, sourceUrl, reviewedOn, fallbackLine: {name, phone} | None}; {} for a user's own step.
+    # {key, sourceUrl, reviewedOn, fallbackLine: {name, phone}, prerequisiteKeys}; {} for a user's
+    # own step.
     catalog_entry = EncryptedJsonField(default=dict)
     due_date = models.DateField()
     # The due date derives from a date set by law or by an agency, which an edit does not move.
     is_deadline = models.BooleanField(default=False)
     is_before_release = models.BooleanField(default=False)
+    # Empty for a user's own step, which a new release date does not move.
+    anchor = models.CharField(max_length=8, choices=Anchor, blank=True)
+    # Days from the anchor to the first task, before weekends and the daily limit are applied.
+    day_offset = models.SmallIntegerField(default=0)
+    # Days from the real release date to the deadline.
+    deadline_offset = models.SmallIntegerField(null=True, blank=True)
     done = models.BooleanField(default=False)
     done_at = models.DateTimeField(null=True, blank=True)
     field_timestamps = models.JSONField(default=dict)
@@ -115,6 +146,9 @@ class Task(models.Model):
     order = models.PositiveSmallIntegerField()
     title = EncryptedTextField()
     due_date = models.DateField()
+    # Days after the step's first task; null for a user's own task.
+    day_offset = models.SmallIntegerField(null=True, blank=True)
+    needs_business_day = models.BooleanField(default=False)
     done = models.BooleanField(default=False)
     field_timestamps = models.JSONField(default=dict)
 

@@ -127,6 +127,10 @@ AUTH_PASSWORD_VALIDATORS = [
 EMAIL_TIMEOUT = 15
 
 PLAN_MODEL = read_required("PLAN_MODEL")
+PLAN_MODEL_BASE_URL = env.str("PLAN_MODEL_BASE_URL", default="")
+PLAN_MODEL_NAME = env.str("PLAN_MODEL_NAME", default="")
+PLAN_MODEL_API_KEY = env.str("PLAN_MODEL_API_KEY", default="")
+PLAN_MODEL_MAX_PROMPT_TOKENS = env.int("PLAN_MODEL_MAX_PROMPT_TOKENS", default=6000)
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],

@@ -1,0 +1,131 @@
+"""answers -> candidate steps and resources -> PlanModel -> reply checks -> schedule."""
+
+from collections.abc import Callable, Sequence
+from datetime import date
+
+from django.db import connection
+
+from assessments.answers import AssessmentAnswers
+from generation.blueprint import PlanBlueprint, StepBlueprint, TaskBlueprint
+from generation.candidates import CandidateStep, select_candidates
+from generation.catalog.loader import load_catalog
+from generation.plan_model import PlanModel, PlanRequest
+from generation.reply_checks import check_reply
+from generation.resource_matching import get_county_resources
+from plans.models import Anchor, GenerationStage, Phase, Planner, StepKind
+from plans.scheduler import Scheduler, StepSchedule
+
+
+def build_plan(
+    *,
+    answers: AssessmentAnswers,
+    today: date,
+    model: PlanModel,
+    timeout_seconds: float,
+    on_stage: Callable[[GenerationStage], None],
+) -> PlanBlueprint:
+    """Raises GenerationError. Call it outside a transaction, or the connection stays held."""
+    on_stage(GenerationStage.MATCHING)
+    request = build_request(answers=answers, today=today)
+
+    on_stage(GenerationStage.WRITING)
+    if model.planner == Planner.CHAT and not connection.in_atomic_block:
+        # Worker threads outnumber the pool's connections, and a chat call can take a minute.
+        connection.close()
+    proposal = model.propose_plan(request, timeout_seconds=timeout_seconds)
+
+    on_stage(GenerationStage.SCHEDULING)
+    plan = check_reply(proposal.reply, request)
+    return PlanBlueprint(
+        title=plan.title,
+        summary=plan.summary,
+        steps=schedule_steps(plan.steps, release_date=answers.release_date, today=today),
+        token_usage=proposal.token_usage,
+    )
+
+
+def build_request(*, answers: AssessmentAnswers, today: date) -> PlanRequest:
+    candidates = select_candidates(
+        answers=answers, today=today, resources_by_type=get_county_resources(answers.county)
+    )
+    return PlanRequest(answers=answers, today=today, candidates=tuple(candidates))
+
+
+def schedule_steps(
+    steps: Sequence[CandidateStep], *, release_date: date, today: date
+) -> tuple[StepBlueprint, ...]:
+    scheduler = Scheduler(release_date=release_date, created_on=today, today=today)
+    scheduled = [
+        (step, scheduler.schedule_step(step.timing)) for step in sort_for_scheduling(steps)
+    ]
+    scheduled.sort(key=lambda pair: get_display_rank(*pair))
+    return tuple(
+        build_step(step, schedule, order) for order, (step, schedule) in enumerate(scheduled)
+    )
+
+
+def sort_for_scheduling(steps: Sequence[CandidateStep]) -> list[CandidateStep]:
+    """Safety and legal steps in catalog order, then the rest by day; prerequisites come first."""
+    steps_by_key = {step.key: step for step in steps}
+    ordered: dict[str, CandidateStep] = {}
+
+    def add_step(step: CandidateStep) -> None:
+        for key in step.entry.prerequisites:
+            if key in steps_by_key:
+                add_step(steps_by_key[key])
+        ordered.setdefault(step.key, step)
+
+    for entry in load_catalog().steps:
+        if entry.kind != StepKind.ROUTINE and entry.key in steps_by_key:
+            add_step(steps_by_key[entry.key])
+    for step in sorted(
+        steps, key=lambda s: (s.timing.anchor != Anchor.CREATION, s.timing.day_offset)
+    ):
+        add_step(step)
+    return list(ordered.values())
+
+
+def get_display_rank(step: CandidateStep, schedule: StepSchedule) -> tuple[int, bool, bool, date]:
+    return (
+        list(Phase).index(schedule.phase),
+        not step.timing.is_before_release,
+        step.entry.kind == StepKind.ROUTINE,
+        schedule.due_date,
+    )
+
+
+def build_step(step: CandidateStep, schedule: StepSchedule, order: int) -> StepBlueprint:
+    entry, timing = step.entry, step.timing
+    fallback_line = load_catalog().phone_lines[entry.fallback_line]
+    return StepBlueprint(
+        phase=schedule.phase,
+        order=order,
+        kind=entry.kind,
+        category=entry.category,
+        title=step.title,
+        description=step.description,
+        resource_ids=[resource.id for resource in step.resources],
+        catalog_entry={
+            "key": entry.key,
+            "sourceUrl": str(entry.source_url),
+            "reviewedOn": entry.reviewed_on.isoformat(),
+            "fallbackLine": {"name": fallback_line.name, "phone": fallback_line.phone},
+            "prerequisiteKeys": list(timing.prerequisite_keys),
+        },
+        due_date=schedule.due_date,
+        is_deadline=timing.deadline_offset is not None,
+        is_before_release=timing.is_before_release,
+        anchor=timing.anchor,
+        day_offset=timing.day_offset,
+        deadline_offset=timing.deadline_offset,
+        tasks=tuple(
+            TaskBlueprint(
+                order=index,
+                title=task.title,
+                due_date=schedule.task_dates[index],
+                day_offset=timing.tasks[index].day_offset,
+                needs_business_day=timing.tasks[index].needs_business_day,
+            )
+            for index, task in enumerate(step.tasks)
+        ),
+    )

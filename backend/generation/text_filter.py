@@ -1,0 +1,78 @@
+"""Filters the sentences that a model wrote. A doubtful sentence is dropped, never repaired."""
+
+import re
+import unicodedata
+
+from assessments.answers import AssessmentAnswers
+
+SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.!?])\s+")
+WORD_PATTERN = re.compile(r"[a-z]+")
+STEM_LENGTH = 5
+DIGIT_WORD = r"(?:zero|oh|one|two|three|four|five|six|seven|eight|nine|hundred)"
+
+# Digits, markup, links and other scripts all need a character outside this set.
+PLAIN_TEXT_PATTERN = re.compile(r"""[A-Za-z ,.!?'";-]+""")
+CONTACT_PATTERN = re.compile(
+    rf"[a-z]\.[a-z]|\bdot\b|\bwww\b|\bhttp|\b{DIGIT_WORD}(?:[ ,.-]+{DIGIT_WORD}\b){{2}}",
+    re.IGNORECASE,
+)
+# Legal, medical, deadline and eligibility statements come only from the catalog.
+RESERVED_TOPIC_PATTERN = re.compile(
+    r"\b(qualif|eligib|entitle|guarantee|approved|automatic|exempt|waive|tax credit|deadline"
+    r"|vot(e|ing)|ballot|regist|guns?\b|firearm|rifle|weapon|arrest|expun|illegal|legally|law\b"
+    r"|allowed|permitted|officer|report|curfew|court|warrant|immigra|citizen"
+    r"|dos(e|ing|age)|mg\b|milligram|pills?\b|taper|medicat|medicine|methadone|suboxone|naloxone"
+    r"|(hours|days|weeks|months|years)\b"
+    r"|prison|jail|inmate|incarcer|convict|felon|misdemeanor|crim(e|inal)|offen[sc]e|offender"
+    r"|charge[sd]\b|sentence|probation|parole|supervis|re-?entry|release|custody|locked up"
+    r"|behind bars|drug|drunk|theft|steal|stole|assault|sex)",
+    re.IGNORECASE,
+)
+# The title and summary show on a shared phone, and in a PDF that leaves a category out.
+SENSITIVE_NEED_PATTERN = re.compile(
+    r"\b(recover|sober|sobriety|addict|substance|alcohol|opioid|overdose|rehab|treatment|clean\b"
+    r"|health|mental|therap|counsel|doctor|clinic|medicaid|disab|homeless|shelter|hous(e|ing)"
+    r"|legal|lawyer|record|second chance|fresh start|freedom|getting out|coming home"
+    r"|debt|credit|food|benefit|child|kids?\b)",
+    re.IGNORECASE,
+)
+COMMON_WORDS = frozenset(
+    WORD_PATTERN.findall(
+        "and are but can for from had has have not one says that the this two was were will with "
+        "you your"
+    )
+)
+
+
+def filter_sentences(
+    text: str, *, answers: AssessmentAnswers, max_length: int, is_public: bool = False
+) -> str:
+    """Returns the acceptable sentences of text that fit within max_length characters."""
+    conviction_stems = get_stems(answers.conviction_type)
+    result = ""
+    for sentence in SENTENCE_BOUNDARY_PATTERN.split(normalize_text(text)):
+        extended = f"{result} {sentence}".strip()
+        if (
+            len(extended) <= max_length
+            and PLAIN_TEXT_PATTERN.fullmatch(sentence)
+            and not CONTACT_PATTERN.search(sentence)
+            and not RESERVED_TOPIC_PATTERN.search(sentence)
+            and not (is_public and SENSITIVE_NEED_PATTERN.search(sentence))
+            and conviction_stems.isdisjoint(get_stems(sentence))
+        ):
+            result = extended
+    return result
+
+
+def normalize_text(text: str) -> str:
+    text = unicodedata.normalize("NFKC", text).replace("\N{RIGHT SINGLE QUOTATION MARK}", "'")
+    return " ".join(text.split())
+
+
+def get_stems(text: str) -> set[str]:
+    words = WORD_PATTERN.findall(normalize_text(text).lower())
+    return {
+        word.removesuffix("s")[:STEM_LENGTH]
+        for word in words
+        if len(word) >= 3 and word not in COMMON_WORDS
+    }

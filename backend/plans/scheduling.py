@@ -1,0 +1,76 @@
+"""Moves a saved plan to a new release date."""
+
+from datetime import date, timedelta
+
+from django.db import transaction
+from django.utils import timezone
+
+from plans.models import Anchor, Plan, Step, StepKind, Task
+from plans.scheduler import Scheduler, StepTiming, TaskTiming
+
+
+@transaction.atomic
+def reschedule_plan(*, plan: Plan, release_date: date, today: date) -> None:
+    """Saves release_date and recomputes the open steps and tasks. The caller locks the plan."""
+    plan.transition = {**plan.transition, "releaseDate": release_date.isoformat()}
+    plan.save(update_fields=["transition"])
+
+    scheduler = Scheduler(
+        release_date=release_date, created_on=timezone.localdate(plan.created_at), today=today
+    )
+    steps = []
+    for step in plan.steps.filter(done=False).order_by("order").prefetch_related("tasks"):
+        if is_movable(step, release_date):
+            steps.append(step)
+        elif step.kind == StepKind.ROUTINE:
+            scheduler.reserve_dates(task.due_date for task in get_open_tasks(step))
+
+    tasks = [task for step in steps for task in move_step(step, scheduler, today)]
+    Step.objects.bulk_update(steps, ["due_date"])
+    Task.objects.bulk_update(tasks, ["due_date"])
+
+
+def is_movable(step: Step, release_date: date) -> bool:
+    """A date that the user chose is kept, unless it is now on the wrong side of release_date."""
+    if not step.anchor:
+        return False
+    if step.is_deadline or "due_date" not in step.field_timestamps:
+        return True
+    return step.is_before_release != (step.due_date < release_date)
+
+
+def get_open_tasks(step: Step) -> list[Task]:
+    return sorted((task for task in step.tasks.all() if not task.done), key=lambda task: task.order)
+
+
+def move_step(step: Step, scheduler: Scheduler, today: date) -> list[Task]:
+    """Sets the due dates of step and of its open tasks, without saving. Returns those tasks."""
+    open_tasks = get_open_tasks(step)
+    catalog_tasks = [task for task in open_tasks if task.day_offset is not None]
+    first_offset = min((task.day_offset or 0 for task in catalog_tasks), default=0)
+    schedule = scheduler.schedule_step(
+        StepTiming(
+            key=step.catalog_entry["key"],
+            kind=StepKind(step.kind),
+            anchor=Anchor(step.anchor),
+            day_offset=step.day_offset + first_offset,
+            deadline_offset=step.deadline_offset,
+            is_before_release=step.is_before_release,
+            prerequisite_keys=tuple(step.catalog_entry["prerequisiteKeys"]),
+            tasks=tuple(
+                TaskTiming(
+                    day_offset=(task.day_offset or 0) - first_offset,
+                    needs_business_day=task.needs_business_day,
+                )
+                for task in catalog_tasks
+            ),
+        )
+    )
+    shift: timedelta = schedule.due_date - step.due_date
+    step.due_date = schedule.due_date
+    for task, due_date in zip(catalog_tasks, schedule.task_dates, strict=True):
+        task.due_date = due_date
+    for task in open_tasks:
+        if task.day_offset is None and shift:
+            task.due_date = max(task.due_date + shift, today)
+    return open_tasks
