@@ -32,7 +32,7 @@ async def open_socket():
     try:
         yield communicator
     finally:
-        await communicator.disconnect(timeout=TIMEOUT_SECONDS)
+        await communicator.disconnect()
         await get_channel_layer().close_pools()
 
 
