@@ -1,10 +1,15 @@
 import type { QueryFunctionContext } from '@tanstack/react-query';
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosResponse } from 'axios';
 
 /** Query data with its ETag. Set `etag` to null whenever `body` is changed locally. */
 export interface Tagged<Body> {
   etag: string | null;
   body: Body;
+}
+
+export function toTagged<Body>(response: AxiosResponse<Body>): Tagged<Body> {
+  const etag: unknown = response.headers.etag;
+  return { etag: typeof etag === 'string' ? etag : null, body: response.data };
 }
 
 /** A query function that sends If-None-Match and keeps the cached data on a 304. */
@@ -20,6 +25,5 @@ export async function getIfChanged<Body>(
     headers: { 'If-None-Match': cached?.etag ?? undefined },
   });
   if (response.status === 304 && cached) return cached;
-  const etag: unknown = response.headers.etag;
-  return { etag: typeof etag === 'string' ? etag : null, body: response.data };
+  return toTagged(response);
 }

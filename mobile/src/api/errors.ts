@@ -32,6 +32,10 @@ export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}
+
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** True when the server rejected the request itself, so that sending it again cannot succeed. */

@@ -4,24 +4,26 @@ import type { AccountStorage } from '@/storage/accountStorage';
 
 /** The phone's clock, corrected by its last known offset from the server's. */
 export interface ServerClock {
+  /** Always later than the last response, so that an edit wins over what the phone has seen. */
   getTimeMs(): number;
   synchronize(serverTimeMs: number): void;
 }
 
-const STORAGE_NAME = 'clockOffsetMs';
-// A smaller difference is indistinguishable from network latency.
-const OFFSET_TOLERANCE_MS = 1000;
+const STORAGE_NAME = 'serverClock';
+
+const readingSchema = z.object({ serverTimeMs: z.number(), offsetMs: z.number() });
 
 export async function loadServerClock(storage: AccountStorage): Promise<ServerClock> {
-  let offsetMs = (await storage.read(STORAGE_NAME, z.number()).catch(() => 0)) ?? 0;
+  const storedReading = await storage.read(STORAGE_NAME, readingSchema).catch(() => undefined);
+  let reading = storedReading ?? { serverTimeMs: 0, offsetMs: 0 };
   return {
-    getTimeMs: () => Date.now() + offsetMs,
+    getTimeMs: () => Math.max(Date.now() + reading.offsetMs, reading.serverTimeMs + 1),
     synchronize(serverTimeMs) {
-      const measuredOffsetMs = serverTimeMs - Date.now();
-      if (Math.abs(measuredOffsetMs - offsetMs) < OFFSET_TOLERANCE_MS) return;
-      offsetMs = measuredOffsetMs;
+      // A response that was overtaken by a later one carries an outdated time.
+      if (serverTimeMs < reading.serverTimeMs) return;
+      reading = { serverTimeMs, offsetMs: serverTimeMs - Date.now() };
       // The offset is measured again on the next response if this write fails.
-      storage.write(STORAGE_NAME, offsetMs).catch(() => undefined);
+      storage.write(STORAGE_NAME, reading).catch(() => undefined);
     },
   };
 }

@@ -8,6 +8,7 @@ import { restoreSavedQueries, type SavedQueries } from '@/api/savedQueries';
 import { loadServerClock, type ServerClock } from '@/api/serverClock';
 import type { DeviceServices } from '@/device/services';
 import type { AccountStorage } from '@/storage/accountStorage';
+import { loadSync, type Sync } from '@/sync/sync';
 
 /** Everything that belongs to the signed-in user. No part of it is shared between accounts. */
 export interface Account extends Session {
@@ -16,6 +17,7 @@ export interface Account extends Session {
   queryClient: QueryClient;
   savedQueries: SavedQueries;
   storage: AccountStorage;
+  sync: Sync;
 }
 
 /** Loads the account from the phone. It makes no request. */
@@ -35,12 +37,14 @@ export async function loadAccount(
     onServerTime: clock.synchronize,
     onUnauthorized: () => onUnauthorized(account),
   });
-  const account: Account = { ...session, api, clock, queryClient, savedQueries, storage };
+  const parts = { ...session, api, clock, queryClient, savedQueries, storage };
+  const account: Account = { ...parts, sync: await loadSync(services, parts) };
   return account;
 }
 
 /** Releases the account's memory and leaves its stored data intact. */
 export function unloadAccount(account: Account): void {
+  account.sync.stop();
   account.savedQueries.stop();
   account.queryClient.clear();
 }

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useConnectivityEvents } from '@/api/connectivity';
 import { AccountContext, useSessionState } from '@/auth/SessionContext';
 import { useDevice } from '@/device/DeviceContext';
+import { SyncRunner } from '@/sync/SyncRunner';
 import { useNavigationTheme } from '@/theme/navigationTheme';
 
 import { SignedInNavigator } from './SignedInNavigator';
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactNode {
       {session.status === 'signedIn' ? (
         <AccountContext value={session.account}>
           <QueryClientProvider client={session.account.queryClient}>
+            <SyncRunner />
             <SignedInNavigator />
           </QueryClientProvider>
         </AccountContext>

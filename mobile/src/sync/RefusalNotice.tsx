@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useDevice } from '@/device/DeviceContext';
+
+import type { StoredEdit } from './editStore';
+import { useQueueState } from './useQueueState';
+import { useSync } from './useSync';
+
+function getReason({ refusalCode }: StoredEdit) {
+  if (refusalCode === 'not_found') return 'deleted';
+  if (refusalCode === 'draft_submitted') return 'draftSubmitted';
+  return refusalCode === 'draft_limit_reached' ? 'draftLimit' : 'other';
+}
+
+function RefusedNotes({ notes }: { notes: string }): ReactNode {
+  const { t } = useTranslation('sync');
+  const { clipboard } = useDevice();
+  const [isCopied, setIsCopied] = useState(false);
+  const copyNotes = () =>
+    clipboard.copyText(notes).then(
+      () => setIsCopied(true),
+      () => setIsCopied(false),
+    );
+  return (
+    <>
+      <Card>
+        <Text selectable>{notes}</Text>
+      </Card>
+      <Button
+        variant="tonal"
+        icon={isCopied ? 'check' : 'content-copy'}
+        label={t(isCopied ? 'refusal.copied' : 'refusal.copy')}
+        onPress={() => void copyNotes()}
+      />
+    </>
+  );
+}
+
+/** Tells the user about edits that the server refused, and offers any notes for copying. */
+export function RefusalNotice(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { queue } = useSync();
+  const refusedEdits = useQueueState((state) => state.refusedEdits);
+  if (refusedEdits.length === 0) return null;
+
+  const reasons = [...new Set(refusedEdits.map(getReason))];
+  const noteEdits = refusedEdits.flatMap((edit) =>
+    edit.type === 'step' && edit.changes.notes ? [{ id: edit.id, notes: edit.changes.notes }] : [],
+  );
+  const dismiss = () => queue.dismissRefusals();
+  return (
+    <Sheet
+      isVisible
+      title={t('refusal.title', { count: refusedEdits.length })}
+      onClose={dismiss}
+      footer={<Button label={t('refusal.dismiss')} onPress={dismiss} />}
+    >
+      {reasons.map((reason) => (
+        <Text key={reason}>{t(`refusal.reasons.${reason}`)}</Text>
+      ))}
+      {noteEdits.length > 0 && <Text variant="bodyStrong">{t('refusal.notesHint')}</Text>}
+      {noteEdits.map(({ id, notes }) => (
+        <RefusedNotes key={id} notes={notes} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/api/connectivity';
+import { Banner } from '@/components/Banner';
+
+import { useQueueState } from './useQueueState';
+import { useSync } from './useSync';
+
+/** Renders nothing while edits are being sent normally, so that a tick does not shift the page. */
+export function SyncStatus(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { queue } = useSync();
+  const isOnline = useIsOnline();
+  const hasStorageError = useQueueState((state) => state.hasStorageError);
+  const count = useQueueState(({ edits, isRetrying }) =>
+    isRetrying || !isOnline ? edits.length : 0,
+  );
+
+  if (hasStorageError) {
+    return (
+      <Banner tone="error" title={t('storageError.title')} message={t('storageError.message')} />
+    );
+  }
+  if (!isOnline) {
+    const message = count > 0 ? t('offlineWaiting', { count }) : t('offline');
+    return <Banner icon="cloud-off-outline" message={message} />;
+  }
+  if (count === 0) return null;
+  return (
+    <Banner
+      icon="cloud-sync-outline"
+      message={t('waiting', { count })}
+      action={{ label: t('sendNow'), onPress: () => queue.sendNow() }}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { DraftContent } from '@/domain/edits';
+
+import { useSync } from './useSync';
+
+interface DraftEdits {
+  saveDraft(draftId: string, content: DraftContent): void;
+  deleteDraft(draftId: string): void;
+}
+
+export function useDraftEdits(): DraftEdits {
+  const { queue } = useSync();
+  return {
+    saveDraft: (draftId, content) => queue.enqueue({ type: 'draftSave', draftId, content }),
+    deleteDraft: (draftId) => queue.enqueue({ type: 'draftDelete', draftId }),
+  };
+}
