@@ -35,19 +35,23 @@ MILITARY_ANSWERS = {
 _answers_adapter = TypeAdapter(AssessmentAnswers)
 
 
-def _find_release_date_error(*, answers: AssessmentAnswers, today: date) -> str | None:
-    release_date = answers.release_date
+def find_release_date_range_error(*, release_date: date, today: date) -> str | None:
     # Compared as tuples because February 29 has no equivalent in most years.
     offset = (release_date.year - today.year, release_date.month, release_date.day)
     if offset > (MAX_YEARS_AHEAD, today.month, today.day):
         return f"releaseDate must be at most {MAX_YEARS_AHEAD} years ahead."
     if offset < (-MAX_YEARS_AGO, today.month, today.day):
         return f"releaseDate must be at most {MAX_YEARS_AGO} years ago."
+    return None
+
+
+def _find_release_date_error(*, answers: AssessmentAnswers, today: date) -> str | None:
+    release_date = answers.release_date
     if answers.release_status == ReleaseStatus.RELEASED and release_date > today:
         return "releaseDate must not be after today when releaseStatus is released."
     if answers.release_status == ReleaseStatus.PRE_RELEASE and release_date < today:
         return "releaseDate must not be before today when releaseStatus is pre_release."
-    return None
+    return find_release_date_range_error(release_date=release_date, today=today)
 
 
 def _check_required_answers(*, draft: AssessmentDraft) -> None:

@@ -13,6 +13,7 @@ from plans.serializers import (
     PlanEditSerializer,
     PlanListItemSerializer,
     PlanSerializer,
+    RescheduleSerializer,
     StepCreateSerializer,
     StepEditSerializer,
     TaskCreateSerializer,
@@ -51,6 +52,17 @@ class PlanApi(APIView):
         """Also deletes its assessment. The monthly quota is not refunded."""
         services.delete_plan(user=get_user(request), plan_id=plan_id)
         return Response(status=204)
+
+
+class RescheduleApi(APIView):
+    @extend_schema(
+        operation_id="reschedulePlan", request=RescheduleSerializer, responses=PlanSerializer
+    )
+    def post(self, request: Request, plan_id: UUID) -> Response:
+        """Recomputes the open dates from a new release date. Uses no quota."""
+        fields = RescheduleSerializer.parse_data(request.data)
+        services.change_release_date(user=get_user(request), plan_id=plan_id, **fields)
+        return _build_plan_response(request, plan_id)
 
 
 class StepListApi(APIView):

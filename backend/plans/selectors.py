@@ -17,7 +17,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from directory.selectors import get_resources_json
-from plans.models import Plan, PlanStatus, Step, Task
+from plans.models import FailureCode, Plan, PlanStatus, Step, Task
 from plans.progress import compute_percent_done
 
 JsonObject = dict[str, Any]
@@ -78,7 +78,7 @@ def _build_list_item(
     status, failure_code = row["status"], row["failure_code"]
     # Derived on read, so that the plan fails on time even if no worker is running.
     if status == PlanStatus.GENERATING and row["generation_deadline"] <= timezone.now():
-        status, failure_code = PlanStatus.FAILED, "timeout"
+        status, failure_code = PlanStatus.FAILED, FailureCode.TIMEOUT
     return {
         "id": str(row["id"]),
         "assessmentId": str(row["assessment_id"]),

@@ -1,12 +1,15 @@
 """Request serializers validate. Response serializers only describe `selectors` to OpenAPI."""
 
 import uuid
+from datetime import date
 from typing import Any
 
 from django.core.validators import MaxValueValidator, MinValueValidator
+from django.utils import timezone
 from rest_framework import serializers
 
 from assessments.answers import SubjectType, TransitionType
+from assessments.completion import find_release_date_range_error
 from core.categories import Category
 from core.counties import COUNTIES
 from core.serializers import CamelCaseSerializer
@@ -14,6 +17,7 @@ from directory.serializers import ResourceSerializer
 from plans import limits
 from plans.models import (
     MAX_STEP_RESOURCE_COUNT,
+    FailureCode,
     GenerationStage,
     Phase,
     Planner,
@@ -70,7 +74,7 @@ class PlanListItemSerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(PlanStatus.choices)
     planner = serializers.ChoiceField(Planner.choices)
     generation_stage = serializers.ChoiceField(GenerationStage.choices)
-    failure_code = serializers.CharField(allow_null=True)
+    failure_code = serializers.ChoiceField(FailureCode.choices, allow_null=True)
     created_at = serializers.DateTimeField()
     percent_done = serializers.IntegerField()
     step_count = serializers.IntegerField()
@@ -142,3 +146,13 @@ class StepCreateSerializer(CreateSerializer):
 
 class TaskCreateSerializer(CreateSerializer):
     due_date = _build_due_date_field(required=False)
+
+
+def _validate_release_date(release_date: date) -> None:
+    today = timezone.localdate()
+    if message := find_release_date_range_error(release_date=release_date, today=today):
+        raise serializers.ValidationError(message)
+
+
+class RescheduleSerializer(CamelCaseSerializer):
+    release_date = serializers.DateField(validators=[_validate_release_date])

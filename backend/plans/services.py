@@ -16,9 +16,9 @@ from core.errors import ApiError
 from plans.completion import set_step_done
 from plans.limits import MAX_PLAN_STEP_COUNT, MAX_STEP_TASK_COUNT
 from plans.locks import change_plan
-from plans.models import Phase, Plan, Step, Task
-
-LAST_DAY_BY_PHASE = {Phase.H72: 3, Phase.D30: 30, Phase.D90: 90}
+from plans.models import Plan, Step, Task
+from plans.scheduler import get_phase
+from plans.scheduling import reschedule_plan
 
 
 @transaction.atomic
@@ -50,26 +50,31 @@ def _get_next_order(*, siblings: QuerySet[Step] | QuerySet[Task], max_count: int
     return int(siblings.aggregate(order=Max("order", default=-1))["order"]) + 1
 
 
-def _get_phase(*, day_offset: int) -> Phase:
-    phases = (phase for phase, last_day in LAST_DAY_BY_PHASE.items() if day_offset <= last_day)
-    return next(phases, Phase.M6)
+def _assign_phase(*, plan: Plan, step: Step) -> None:
+    """Derive the phase of a user's own step from its due date. Does not save `step`."""
+    release_date = date.fromisoformat(plan.transition["releaseDate"])
+    start_date = max(release_date, timezone.localdate(plan.created_at))
+    step.phase = get_phase((step.due_date - start_date).days)
+    step.is_before_release = step.due_date < release_date
 
 
-def add_step(*, user: User, plan_id: UUID, id: UUID, due_date: date, **fields: Any) -> None:
-    """Append a step to the phase that contains `due_date`."""
+def add_step(*, user: User, plan_id: UUID, id: UUID, **fields: Any) -> None:
     with change_plan(user=user, pk=plan_id) as plan:
-        if _is_already_created(siblings=plan.steps.all(), row_id=id):
-            return
-        release_date = date.fromisoformat(plan.transition["releaseDate"])
-        start_date = max(release_date, timezone.localdate(plan.created_at))
-        plan.steps.create(
-            id=id,
-            order=_get_next_order(siblings=plan.steps.all(), max_count=MAX_PLAN_STEP_COUNT),
-            phase=_get_phase(day_offset=(due_date - start_date).days),
-            is_before_release=due_date < release_date,
-            due_date=due_date,
-            **fields,
-        )
+        if not _is_already_created(siblings=plan.steps.all(), row_id=id):
+            order = _get_next_order(siblings=plan.steps.all(), max_count=MAX_PLAN_STEP_COUNT)
+            step = Step(id=id, plan=plan, order=order, **fields)
+            _assign_phase(plan=plan, step=step)
+            step.save(force_insert=True)
+
+
+def change_release_date(*, user: User, plan_id: UUID, release_date: date) -> None:
+    with change_plan(user=user, pk=plan_id) as plan:
+        reschedule_plan(plan=plan, release_date=release_date, today=timezone.localdate())
+        # A user's own step keeps its date, which may now fall in another phase.
+        own_steps = list(plan.steps.filter(anchor="", done=False))
+        for step in own_steps:
+            _assign_phase(plan=plan, step=step)
+        Step.objects.bulk_update(own_steps, ["phase", "is_before_release"])
 
 
 def delete_step(*, user: User, step_id: UUID) -> UUID:
