@@ -552,6 +552,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /plans/{plan_id}/reschedule:
+    post:
+      operationId: reschedulePlan
+      description: Recomputes the open dates from a new release date. Uses no quota.
+      parameters:
+      - in: path
+        name: plan_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RescheduleRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /plans/{plan_id}/steps:
     post:
       operationId: addStep
@@ -1496,6 +1536,22 @@ components:
       required:
       - code
       - message
+    FailureCode:
+      enum:
+      - timeout
+      - refusal
+      - truncated_reply
+      - truncated_prompt
+      - empty_reply
+      - invalid_reply
+      - model_unauthorized
+      - model_rate_limited
+      - model_error
+      - model_unreachable
+      - invalid_answers
+      - queue_unavailable
+      - internal_error
+      type: string
     FallbackLine:
       type: object
       description: Fields are declared in snake_case, and are camelCase in JSON, errors
@@ -1638,8 +1694,10 @@ components:
         generationStage:
           $ref: '#/components/schemas/GenerationStage'
         failureCode:
-          type: string
           nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/FailureCode'
+          - $ref: '#/components/schemas/Null'
         createdAt:
           type: string
           format: date-time
@@ -1725,8 +1783,10 @@ components:
         generationStage:
           $ref: '#/components/schemas/GenerationStage'
         failureCode:
-          type: string
           nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/FailureCode'
+          - $ref: '#/components/schemas/Null'
         createdAt:
           type: string
           format: date-time
@@ -1857,6 +1917,16 @@ components:
       - pre_release
       - released
       type: string
+    RescheduleRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        releaseDate:
+          type: string
+          format: date
+      required:
+      - releaseDate
     ResetCodeRequest:
       type: object
       description: Fields are declared in snake_case, and are camelCase in JSON, errors
