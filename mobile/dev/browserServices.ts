@@ -2,9 +2,12 @@ import { nativeClipboard } from '@/device/clipboard';
 import { nativeCrypto } from '@/device/crypto';
 import type { DeviceServices } from '@/device/services';
 
+import { browserDatePicker } from './browserDatePicker';
+import { browserFiles } from './browserFiles';
 import { browserLocation } from './browserLocation';
 import { BrowserMapView } from './BrowserMapView';
 import { browserNetwork } from './browserNetwork';
+import { browserPdf } from './browserPdf';
 import { createBrowserStore } from './browserStore';
 
 declare global {
@@ -21,6 +24,8 @@ export function createBrowserServices(): DeviceServices {
     // expo-clipboard and expo-crypto have browser implementations of their own.
     clipboard: nativeClipboard,
     crypto: nativeCrypto,
+    datePicker: browserDatePicker,
+    files: browserFiles,
     haptics: { playSelection: doNothing, playSuccess: doNothing },
     keyValueStore: createBrowserStore('storage/'),
     links: {
@@ -30,6 +35,7 @@ export function createBrowserServices(): DeviceServices {
     location: browserLocation,
     MapView: BrowserMapView,
     network: browserNetwork,
+    pdf: browserPdf,
     secureStore: createBrowserStore('secure/'),
     server: {
       url: window.previewApiUrl ?? `http://${window.location.hostname}:8000`,

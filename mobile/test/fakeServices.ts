@@ -1,6 +1,8 @@
 import type { Profile } from '@/api/generated/schema';
 import type { DeviceServices } from '@/device/services';
 
+import { fakeDatePicker } from './fakes/datePicker';
+import { createFakeFiles, createFakePdf } from './fakes/files';
 import { createFakeLocation } from './fakes/location';
 import { createFakeMapView } from './fakes/mapView';
 import { createFakeNetwork } from './fakes/network';
@@ -23,12 +25,15 @@ export function createFakeServices(profileOverrides: Partial<Profile> = {}) {
   return {
     clipboard: { copyText: jest.fn(async () => true) },
     crypto: fakeCrypto,
+    datePicker: fakeDatePicker,
+    files: createFakeFiles(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     keyValueStore: createFakeStore(),
     links: { openUrl: jest.fn(async () => true), openSettings: jest.fn(async () => undefined) },
     location: createFakeLocation(),
     MapView: createFakeMapView(),
     network,
+    pdf: createFakePdf(),
     secureStore: createFakeStore(),
     server,
     splashScreen: { preventAutoHide: jest.fn(), hide: jest.fn() },

@@ -8,7 +8,7 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
   'value' | 'error' | 'onChangeText' | 'onBlur' | 'ref'
 > {

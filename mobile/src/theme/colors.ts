@@ -27,6 +27,8 @@ export const lightColors = {
   inversePrimary: '#7DD3FC',
   surfaceDisabled: '#E6EDF2',
   backdrop: 'rgba(0, 0, 0, 0.35)',
+  /** For illustrations only. */
+  sun: '#FFCF5C',
 };
 
 export type Colors = typeof lightColors;
@@ -58,6 +60,7 @@ export const darkColors: Colors = {
   inversePrimary: '#0369A1',
   surfaceDisabled: '#24333F',
   backdrop: 'rgba(0, 0, 0, 0.6)',
+  sun: '#F5C452',
 };
 
 /** A fill (`tint`) and the colour of icons and text on it (`ink`). */

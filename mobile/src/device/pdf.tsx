@@ -1,0 +1,68 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import type { ComponentType, ReactElement } from 'react';
+import { WebView } from 'react-native-webview';
+
+import { PAGE_MARGIN_POINTS } from '@/domain/planDocument/stylesheet';
+
+import { nativeFiles, type OutgoingFile } from './files';
+
+export interface PdfDocument {
+  /** The file name, with its extension. */
+  name: string;
+  html: string;
+}
+
+export interface PdfPreviewProps {
+  html: string;
+  /** The accessible name. */
+  label: string;
+}
+
+export interface Pdf {
+  /** Resolves to false when the user cancels the directory picker. */
+  save(document: PdfDocument): Promise<boolean>;
+  share(document: PdfDocument): Promise<void>;
+  /** Fills its parent with the document as one scrolling page. */
+  Preview: ComponentType<PdfPreviewProps>;
+}
+
+const US_LETTER_POINTS = { width: 612, height: 792 };
+
+// iOS ignores the stylesheet's @page margins, and Android ignores this option.
+const MARGINS = {
+  top: PAGE_MARGIN_POINTS,
+  right: PAGE_MARGIN_POINTS,
+  bottom: PAGE_MARGIN_POINTS,
+  left: PAGE_MARGIN_POINTS,
+};
+
+async function renderPdf({ name, html }: PdfDocument): Promise<OutgoingFile> {
+  const { uri } = await printToFileAsync({ html, ...US_LETTER_POINTS, margins: MARGINS });
+  const printedFile = new File(uri);
+  try {
+    return { name, mimeType: 'application/pdf', content: await printedFile.bytes() };
+  } finally {
+    printedFile.delete();
+  }
+}
+
+function WebViewPreview({ html, label }: PdfPreviewProps): ReactElement {
+  return (
+    <WebView
+      aria-label={label}
+      source={{ html }}
+      originWhitelist={['about:*']}
+      javaScriptEnabled={false}
+      dataDetectorTypes={['none']}
+      cacheEnabled={false}
+      nestedScrollEnabled
+    />
+  );
+}
+
+export const nativePdf: Pdf = {
+  save: async (document) => nativeFiles.save(await renderPdf(document)),
+  share: async (document) => nativeFiles.share(await renderPdf(document)),
+  Preview: WebViewPreview,
+};
