@@ -1,5 +1,42 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ResetPasswordScreen(): ReactNode {
-  return null;
+import { PageIntroduction } from '@/components/PageIntroduction';
+import { Screen } from '@/components/Screen';
+import type { StackScreenProps } from '@/navigation/routes';
+
+import { CodeForm } from './CodeForm';
+import { EmailForm } from './EmailForm';
+
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ResetPassword'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const [email, setEmail] = useState(route.params.email);
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  if (isCodeSent) {
+    return (
+      <Screen margin="wide" onBack={() => setIsCodeSent(false)}>
+        <PageIntroduction
+          title={t('reset.codeTitle')}
+          message={t('reset.codeMessage', { email })}
+        />
+        <CodeForm email={email} onSignInFailed={navigation.goBack} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen margin="wide" onBack={navigation.goBack}>
+      <PageIntroduction title={t('reset.emailTitle')} message={t('reset.emailMessage')} />
+      <EmailForm
+        initialEmail={email}
+        onCodeSent={(recipient) => {
+          setEmail(recipient);
+          setIsCodeSent(true);
+        }}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,49 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
-export function WelcomeScreen(): ReactNode {
-  return null;
+import { useSessionState } from '@/auth/SessionContext';
+import { Banner } from '@/components/Banner';
+import { HelpButton } from '@/components/HelpButton';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { WrapRow } from '@/components/WrapRow';
+import type { StackScreenProps } from '@/navigation/routes';
+
+import { CredentialsForm } from './CredentialsForm';
+import { useStyles } from './styles';
+
+/** In a shorter window, the illustration would push the main button below the fold. */
+const MIN_ILLUSTRATED_HEIGHT = 760;
+
+export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const session = useSessionState();
+  const hasExpired = session.status === 'signedOut' && session.hasExpired;
+  return (
+    <Screen margin="wide">
+      <View style={styles.introduction}>
+        <WrapRow style={styles.titleRow}>
+          <Text variant="display">{t('common:appName')}</Text>
+          <HelpButton isCompact />
+        </WrapRow>
+        <Text color="onSurfaceVariant">{t('promise')}</Text>
+      </View>
+      {hasExpired && (
+        <Banner title={t('sessionExpired.title')} message={t('sessionExpired.message')} />
+      )}
+      {!hasExpired && height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+        <View style={styles.illustration}>
+          <Illustration name="steps" width={230} />
+        </View>
+      )}
+      <CredentialsForm
+        initialMode={hasExpired ? 'signIn' : 'signUp'}
+        onForgotPassword={(email) => navigation.navigate('ResetPassword', { email })}
+      />
+    </Screen>
+  );
 }
