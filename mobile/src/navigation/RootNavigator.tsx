@@ -14,10 +14,13 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 const DOCUMENT_TITLE = { enabled: false };
 
 export function RootNavigator(): ReactNode {
-  const { splashScreen } = useDevice();
+  const { files, splashScreen } = useDevice();
   const session = useSessionState();
   const theme = useNavigationTheme();
   useConnectivityEvents();
+
+  // A shared file is not encrypted, so none may outlive a launch or a session.
+  useEffect(() => files.removeTemporaryFiles(), [files, session.status]);
 
   const isLoading = session.status === 'loading';
   useEffect(() => {

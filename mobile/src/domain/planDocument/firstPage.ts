@@ -1,6 +1,6 @@
 import type { Resource, Step } from '@/api/generated/schema';
 
-import { formatLongDate } from '../calendarDate';
+import { compareCalendarDates, formatLongDate } from '../calendarDate';
 import { HELP_LINES } from '../helpLines';
 import { getLinkedResources } from '../planSections';
 import type { DocumentContext } from './context';
@@ -77,7 +77,7 @@ export function renderFirstPage(context: DocumentContext): Markup {
   const { plan, t, today } = context;
   const openSteps = plan.steps
     .filter((step) => !step.done)
-    .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
+    .sort((first, second) => compareCalendarDates(first.dueDate, second.dueDate));
   const prioritySteps = openSteps.filter(isPriority);
   const contacts = selectFirstContacts([...prioritySteps, ...openSteps], context);
   return markup`${renderHeader(context)}
