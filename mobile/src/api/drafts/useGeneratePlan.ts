@@ -1,0 +1,19 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useAccount } from '@/auth/SessionContext';
+import { useSync } from '@/sync/SyncContext';
+
+import type { PlanListItem } from '../generated/schema';
+
+/** Starts or retries the plan of a draft, after the draft's unsent changes have been saved. */
+export function useGeneratePlan(): UseMutationResult<void, Error, string> {
+  const { api } = useAccount();
+  const { queue, planCache } = useSync();
+  return useMutation({
+    mutationFn: async (assessmentId) => {
+      await queue.flush();
+      const { data } = await api.post<PlanListItem>('/plans/generate', { assessmentId });
+      planCache.saveListItem(data);
+    },
+  });
+}

@@ -1,0 +1,152 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollViewInstance } from 'react-native';
+
+import type { Profile } from '@/api/generated/schema';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import {
+  type DraftContent,
+  findAnswerErrors,
+  isForSomeoneElse,
+  SECTION_COUNT,
+} from '@/domain/assessment';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useToday } from '@/hooks/useToday';
+
+import { FormContext, type FormState } from './FormContext';
+import { SavedIndicator } from './SavedIndicator';
+import { SectionProgress } from './SectionProgress';
+import { BackgroundSection } from './sections/BackgroundSection';
+import { ConstraintsSection } from './sections/ConstraintsSection';
+import { CountySection } from './sections/CountySection';
+import { NeedsSection } from './sections/NeedsSection';
+import { SubjectSection } from './sections/SubjectSection';
+import { TransitionSection } from './sections/TransitionSection';
+import { useStyles } from './styles';
+
+const SECTIONS = [
+  SubjectSection,
+  TransitionSection,
+  CountySection,
+  NeedsSection,
+  BackgroundSection,
+  ConstraintsSection,
+];
+
+/** Android's back button dispatches GO_BACK, and the iOS swipe dispatches POP. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+interface AssessmentFormProps {
+  content: DraftContent;
+  profile: Profile;
+  isSaved: boolean;
+  onChange: (content: DraftContent) => void;
+  onClose: () => void;
+  onSubmit: () => void;
+}
+
+export function AssessmentForm({
+  content,
+  profile,
+  isSaved,
+  onChange,
+  onClose,
+  onSubmit,
+}: AssessmentFormProps): ReactElement {
+  const { t } = useTranslation(['assessment', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [scrollRequest, setScrollRequest] = useState<FormState['scrollRequest']>(null);
+
+  const { section, answers, subjectLabel } = content;
+  const Section = SECTIONS[section - 1] ?? SubjectSection;
+  const isLastSection = section === SECTION_COUNT;
+  const errors = findAnswerErrors(content, today);
+  const title = t('step', { section, sectionCount: SECTION_COUNT });
+  useAnnouncement(title);
+
+  function changeContent(changes: Partial<DraftContent>): void {
+    setScrollRequest(null);
+    onChange({ ...content, ...changes });
+  }
+
+  function openSection(nextSection: number): void {
+    Keyboard.dismiss();
+    setAreErrorsVisible(false);
+    changeContent({ section: nextSection });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function completeSection(): void {
+    const error = errors.find((candidate) => candidate.section <= section);
+    if (!error) return isLastSection ? onSubmit() : openSection(section + 1);
+    if (error.section !== section) openSection(error.section);
+    setAreErrorsVisible(true);
+    setScrollRequest({ field: error.field });
+  }
+
+  usePreventRemove(section > 1, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) openSection(section - 1);
+    else navigation.dispatch(action);
+  });
+
+  const formState: FormState = {
+    answers,
+    subjectLabel,
+    profile,
+    pronoun: isForSomeoneElse(answers) ? 'other' : 'self',
+    errorMessages: Object.fromEntries(
+      areErrorsVisible ? errors.map(({ field, code }) => [field, t(`errors.${code}`)]) : [],
+    ),
+    scrollRequest,
+    scrollToOffset: (y) => scrollRef.current?.scrollTo({ y }),
+    updateAnswers: (changes) => changeContent({ answers: { ...answers, ...changes } }),
+    setSubjectLabel: (label) => changeContent({ subjectLabel: label }),
+  };
+
+  return (
+    <Screen
+      margin="form"
+      title={title}
+      backIcon="close"
+      onBack={onClose}
+      right={isSaved && <SavedIndicator />}
+      header={<SectionProgress section={section} />}
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {isLastSection && (
+            <Text variant="secondary" align="center">
+              {t(`plannerNotice.${profile.planner}`)}
+            </Text>
+          )}
+          <ButtonRow weights={[1, 2]}>
+            {section > 1 && (
+              <Button
+                variant="secondary"
+                label={t('common:actions.back')}
+                onPress={() => openSection(section - 1)}
+              />
+            )}
+            <Button
+              label={isLastSection ? t('submit') : t('common:actions.next')}
+              onPress={completeSection}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <FormContext value={formState}>
+        <Section />
+      </FormContext>
+    </Screen>
+  );
+}

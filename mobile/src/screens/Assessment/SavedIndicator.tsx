@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOnline } from '@/api/connectivity';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { useStyles } from './styles';
+
+export function SavedIndicator(): ReactElement {
+  const { t } = useTranslation('assessment');
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  return (
+    <View style={styles.savedIndicator}>
+      <Icon name={isOnline ? 'check' : 'wifi-off'} size={16} color={colors.onSurfaceVariant} />
+      <Text variant="secondary" style={styles.savedText}>
+        {t(isOnline ? 'saved' : 'savedOffline')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { categoryValues, yesNoUnknownValues } from '@/api/generated/schema';
+import { categoryIcons } from '@/components/categoryIcons';
+import { ChoiceCard } from '@/components/ChoiceCard';
+import { toggleValue } from '@/domain/assessment';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { ChipQuestion } from '../ChipQuestion';
+import { useFormState } from '../FormContext';
+import { Question } from '../Question';
+import { useStyles } from '../styles';
+import { TileGrid } from '../TileGrid';
+
+const YES_NO_FIELDS = ['hasHousing', 'takesMedication', 'hasChildren'] as const;
+
+export function NeedsSection(): ReactElement {
+  const { t } = useTranslation(['assessment', 'common']);
+  const { categories } = useAppTheme();
+  const styles = useStyles();
+  const { answers, pronoun, updateAnswers } = useFormState();
+  const title = t(`needs.title.${pronoun}`);
+  return (
+    <>
+      <Question variant="title" field="needs" title={title} hint={t('needs.hint')}>
+        <TileGrid role="group" label={title}>
+          {categoryValues.map((category) => (
+            <ChoiceCard
+              key={category}
+              role="checkbox"
+              layout="tile"
+              title={t(`common:categories.${category}.long`)}
+              icon={categoryIcons[category]}
+              colors={categories[category]}
+              isSelected={answers.needs?.includes(category) ?? false}
+              onPress={() => updateAnswers({ needs: toggleValue(answers.needs, category) })}
+              style={styles.tile}
+            />
+          ))}
+        </TileGrid>
+      </Question>
+      {YES_NO_FIELDS.map((field) => (
+        <ChipQuestion
+          key={field}
+          title={t(`needs.${field}.${pronoun}`)}
+          options={yesNoUnknownValues}
+          value={answers[field]}
+          getLabel={(option) => t(`yesNo.${option}`)}
+          onChange={(value) => updateAnswers({ [field]: value })}
+        />
+      ))}
+    </>
+  );
+}

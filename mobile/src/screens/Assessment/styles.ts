@@ -1,0 +1,25 @@
+import { createStyles } from '@/theme/createStyles';
+
+export const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  content: { gap: spacing.xl, paddingTop: spacing.md },
+  savedIndicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
+  savedText: { flexShrink: 1 },
+  segments: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.sm },
+  segment: {
+    flex: 1,
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.outlineVariant,
+  },
+  segmentFill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },
+  question: { gap: spacing.sm },
+  questionTexts: { gap: spacing.xs },
+  titleGap: { paddingBottom: spacing.sm },
+  stack: { gap: spacing.md },
+  chip: { flexGrow: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  halfCell: { flexBasis: '40%', flexGrow: 1 },
+  fullCell: { flexBasis: '100%' },
+  tile: { flexGrow: 1 },
+}));

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useIsOnline } from '@/api/connectivity';
+import { useGeneratePlan } from '@/api/drafts/useGeneratePlan';
+import { isConnectionError } from '@/api/errors';
+import type { GenerationStage } from '@/api/generated/schema';
+import { usePlans } from '@/api/plans/usePlans';
+
+import { getCodeProblem, getRequestProblem, type Problem } from './problems';
+
+export type GenerationState =
+  | { status: 'running'; stage: GenerationStage }
+  | { status: 'ready'; planId: string }
+  | { status: 'stopped'; problem: Problem };
+
+/** Requests the draft's plan on mount and follows it. The request is idempotent. */
+export function useGeneration(assessmentId: string): {
+  state: GenerationState;
+  retry: () => void;
+} {
+  const isOnline = useIsOnline();
+  const plan = usePlans().data?.find((item) => item.assessmentId === assessmentId);
+  const { mutate, error, isSuccess } = useGeneratePlan();
+
+  useEffect(() => mutate(assessmentId), [assessmentId, mutate]);
+
+  const retryAfterConnectionError = useEffectEvent(() => {
+    if (isConnectionError(error)) mutate(assessmentId);
+  });
+  useEffect(() => {
+    if (isOnline) retryAfterConnectionError();
+  }, [isOnline]);
+
+  function getState(): GenerationState {
+    if (plan?.status === 'ready' || plan?.status === 'archived') {
+      return { status: 'ready', planId: plan.id };
+    }
+    if (plan?.status === 'generating') return { status: 'running', stage: plan.generationStage };
+    if (error) return { status: 'stopped', problem: getRequestProblem(error, isOnline) };
+    if (!isSuccess) return { status: 'running', stage: 'queued' };
+    return { status: 'stopped', problem: plan ? getCodeProblem(plan.failureCode) : 'missing' };
+  }
+
+  return { state: getState(), retry: () => mutate(assessmentId) };
+}
