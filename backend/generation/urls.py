@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from generation import apis
+
+urlpatterns = [
+    path("plans/generate", apis.GeneratePlanApi.as_view()),
+]

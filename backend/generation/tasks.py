@@ -1,0 +1,16 @@
+from datetime import datetime
+from uuid import UUID
+
+from celery import shared_task
+
+from generation.attempts import Attempt
+from generation.configuration import get_plan_model
+from generation.job import run_attempt
+
+
+@shared_task
+def generate_plan_task(user_id: str, plan_id: str, deadline: str) -> None:
+    attempt = Attempt(
+        user_id=UUID(user_id), plan_id=UUID(plan_id), deadline=datetime.fromisoformat(deadline)
+    )
+    run_attempt(attempt=attempt, model=get_plan_model())
