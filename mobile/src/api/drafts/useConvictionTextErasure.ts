@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 import type { Tagged } from '../conditionalGet';
 import type { Draft } from '../generated/schema';
 import { usePlans } from '../plans/usePlans';
-import { DRAFTS_QUERY_KEY, useDrafts } from './useDrafts';
+import { DRAFTS_QUERY_KEY } from '../queryKeys';
+import { useDrafts } from './useDrafts';
 
 function markSubmitted(draft: Draft): Draft {
   const { convictionType: _erased, ...answers } = draft.answers;

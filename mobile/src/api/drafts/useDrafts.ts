@@ -6,8 +6,7 @@ import { usePendingEdits } from '@/sync/usePendingEdits';
 
 import { getIfChanged } from '../conditionalGet';
 import type { Draft } from '../generated/schema';
-
-export const DRAFTS_QUERY_KEY = ['drafts'] as const;
+import { DRAFTS_QUERY_KEY } from '../queryKeys';
 
 interface DraftsResult {
   data: Draft[] | undefined;
@@ -19,7 +18,7 @@ interface DraftsResult {
 /** Returns the drafts that have no ready plan, with unsent changes applied. */
 export function useDrafts(): DraftsResult {
   const { api } = useAccount();
-  const edits = usePendingEdits();
+  const edits = usePendingEdits((edit) => 'draftId' in edit);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: DRAFTS_QUERY_KEY,
     queryFn: (context) => getIfChanged<Draft[]>(api, context, '/drafts'),

@@ -1,12 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAccount } from '@/auth/SessionContext';
-import { useSync } from '@/sync/SyncContext';
+import { useSync } from '@/sync/useSync';
 
 import type { PlanListItem } from '../generated/schema';
 
 /** Starts or retries the plan of a draft, after the draft's unsent changes have been saved. */
-export function useGeneratePlan(): UseMutationResult<void, Error, string> {
+export function useGeneratePlan(): UseMutationResult<PlanListItem, Error, string> {
   const { api } = useAccount();
   const { queue, planCache } = useSync();
   return useMutation({
@@ -14,6 +14,7 @@ export function useGeneratePlan(): UseMutationResult<void, Error, string> {
       await queue.flush();
       const { data } = await api.post<PlanListItem>('/plans/generate', { assessmentId });
       planCache.saveListItem(data);
+      return data;
     },
   });
 }

@@ -16,6 +16,8 @@ import {
 } from '@/domain/assessment';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useToday';
+import { SyncStatus } from '@/sync/SyncStatus';
+import { useQueueState } from '@/sync/useQueueState';
 
 import { FormContext, type FormState } from './FormContext';
 import { SavedIndicator } from './SavedIndicator';
@@ -61,6 +63,7 @@ export function AssessmentForm({
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
+  const hasStorageError = useQueueState((state) => state.hasStorageError);
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const [scrollRequest, setScrollRequest] = useState<FormState['scrollRequest']>(null);
@@ -117,7 +120,7 @@ export function AssessmentForm({
       title={title}
       backIcon="close"
       onBack={onClose}
-      right={isSaved && <SavedIndicator />}
+      right={isSaved && !hasStorageError && <SavedIndicator />}
       header={<SectionProgress section={section} />}
       scrollRef={scrollRef}
       contentStyle={styles.content}
@@ -144,6 +147,7 @@ export function AssessmentForm({
         </>
       }
     >
+      {hasStorageError && <SyncStatus />}
       <FormContext value={formState}>
         <Section />
       </FormContext>

@@ -6,7 +6,7 @@ import { useDrafts } from '@/api/drafts/useDrafts';
 import { useAccount } from '@/auth/SessionContext';
 import type { StackParams } from '@/navigation/routes';
 
-const STORAGE_NAME = 'openDraftId';
+export const OPEN_DRAFT_STORAGE_NAME = 'openDraftId';
 
 /** Stores which draft is open, and reopens it if the app was closed at that time. */
 export function useAssessmentResume(): void {
@@ -21,7 +21,7 @@ export function useAssessmentResume(): void {
   useEffect(() => {
     // Neither failure loses an answer: the draft is still offered on Home.
     const ignoreError = (): void => undefined;
-    storage.read(STORAGE_NAME, z.nullable(z.string())).then(openDraft, ignoreError);
+    storage.read(OPEN_DRAFT_STORAGE_NAME, z.nullable(z.string())).then(openDraft, ignoreError);
 
     let storedDraftId: string | null = null;
     return navigation?.addListener('state', () => {
@@ -29,7 +29,7 @@ export function useAssessmentResume(): void {
       const draftId = (route?.params as StackParams['Assessment'])?.draftId ?? null;
       if (draftId === storedDraftId) return;
       storedDraftId = draftId;
-      storage.write(STORAGE_NAME, draftId).catch(ignoreError);
+      storage.write(OPEN_DRAFT_STORAGE_NAME, draftId).catch(ignoreError);
     });
   }, [navigation, storage]);
 }

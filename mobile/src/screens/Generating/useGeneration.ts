@@ -19,8 +19,9 @@ export function useGeneration(assessmentId: string): {
   retry: () => void;
 } {
   const isOnline = useIsOnline();
-  const plan = usePlans().data?.find((item) => item.assessmentId === assessmentId);
-  const { mutate, error, isSuccess } = useGeneratePlan();
+  const plans = usePlans().data;
+  const { mutate, data: requestedPlan, error } = useGeneratePlan();
+  const plan = plans ? plans.find((item) => item.assessmentId === assessmentId) : requestedPlan;
 
   useEffect(() => mutate(assessmentId), [assessmentId, mutate]);
 
@@ -37,7 +38,7 @@ export function useGeneration(assessmentId: string): {
     }
     if (plan?.status === 'generating') return { status: 'running', stage: plan.generationStage };
     if (error) return { status: 'stopped', problem: getRequestProblem(error, isOnline) };
-    if (!isSuccess) return { status: 'running', stage: 'queued' };
+    if (!requestedPlan) return { status: 'running', stage: 'queued' };
     return { status: 'stopped', problem: plan ? getCodeProblem(plan.failureCode) : 'missing' };
   }
 
