@@ -1,0 +1,114 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { createDraft, createUser, generatePlan, getDate } from '../support/api';
+import { setOnline, signIn } from '../support/app';
+import {
+  chooseCounty,
+  chooseDate,
+  chooseOption,
+  failNextGeneration,
+  pressButton,
+} from '../support/assessment';
+import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
+
+async function openLastSection(page: Page, answers: object = {}) {
+  const user = await createUser();
+  await createDraft(user, answers);
+  await signIn(page, user);
+  await pressButton(page, /^Continue/);
+  return user;
+}
+
+async function captureAfterText(page: Page, text: string, name: string) {
+  await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+  await captureScreen(page, name);
+}
+
+// Danville, Virginia.
+test.use({ permissions: ['geolocation'], geolocation: { latitude: 36.586, longitude: -79.395 } });
+
+test('sections', async ({ page }) => {
+  await signIn(page, await createUser());
+  await pressButton(page, /^New plan/);
+  await captureScreen(page, 'assessment-1');
+  await chooseOption(page, /^A client/);
+  await pressButton(page, 'Next');
+  await captureScreen(page, 'assessment-1-error');
+  await chooseOption(page, /^Me/);
+  await pressButton(page, 'Next');
+  await chooseOption(page, 'Prison or jail');
+  await pressButton(page, 'Next');
+  await captureScreen(page, 'assessment-2-error');
+  await chooseOption(page, 'Not yet');
+  await chooseDate(page, getDate(30));
+  await captureScreen(page, 'assessment-2');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Use my location');
+  await captureAfterText(page, 'North Carolina only', 'assessment-3-outside');
+  await chooseCounty(page, 'Wake');
+  await captureScreen(page, 'assessment-3');
+  await pressButton(page, 'Next');
+  await page.getByRole('checkbox', { name: /^Housing/ }).click();
+  await captureScreen(page, 'assessment-4');
+  await page.getByRole('radio', { name: 'Not sure' }).last().click();
+  await captureScreen(page, 'assessment-4-end');
+  await pressButton(page, 'Next');
+  await page.getByRole('checkbox', { name: 'Birth certificate' }).click();
+  await chooseOption(page, 'Post-release');
+  await captureScreen(page, 'assessment-5');
+  await pressButton(page, 'Next');
+  await chooseOption(page, 'Bus');
+  await chooseOption(page, /^A little/);
+  await captureScreen(page, 'assessment-6');
+});
+
+test('military wording with an AI planner', async ({ page }) => {
+  await page.route(`${API_URL}/profile`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), planner: 'chat' } });
+  });
+  await openLastSection(page, { transitionType: 'military' });
+  await captureAfterText(page, 'An AI will see', 'assessment-6-ai');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'assessment-5-military');
+});
+
+test('generation in progress', async ({ page }) => {
+  await openLastSection(page);
+  const runningPlan = { status: 'generating', generationStage: 'writing', revision: 3 };
+  await page.route(/\/plans(\/generate)?$/, async (route) => {
+    const headers = { ...route.request().headers(), 'if-none-match': '' };
+    const response = await route.fetch({ headers });
+    const body = await response.json();
+    const json = Array.isArray(body)
+      ? body.map((plan) => ({ ...plan, ...runningPlan }))
+      : { ...body, ...runningPlan };
+    await route.fulfill({ response, json });
+  });
+  await page.route(/\/plans\/[\da-f-]{36}$/, (route) => route.abort());
+  await pressButton(page, 'Make the plan');
+  await captureAfterText(page, 'Making the plan', 'generating');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('generation failed', async ({ page }) => {
+  await failNextGeneration(await openLastSection(page));
+  await pressButton(page, 'Make the plan');
+  await captureAfterText(page, 'It took too long', 'generating-failed');
+});
+
+test('generation offline', async ({ page }) => {
+  await openLastSection(page);
+  await setOnline(page, false);
+  await captureAfterText(page, 'Saved on phone', 'assessment-offline');
+  await pressButton(page, 'Make the plan');
+  await captureAfterText(page, 'You need a connection', 'generating-offline');
+});
+
+test('generation at the monthly limit', async ({ page }) => {
+  const user = await openLastSection(page);
+  await Promise.all(Array.from({ length: 5 }, () => generatePlan(user)));
+  await pressButton(page, 'Make the plan');
+  await captureAfterText(page, "You've used all", 'generating-quota');
+});
