@@ -633,6 +633,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /plans/generate:
+    post:
+      operationId: generatePlan
+      description: |-
+        Starts a plan. A repeated request returns the same plan, or retries a failed one.
+
+        400 names the missing or inconsistent answers; 429 `quota_exceeded` at the monthly limit.
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GeneratePlanRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanListItem'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /profile:
     get:
       operationId: getProfile
@@ -1564,6 +1600,16 @@ components:
       required:
       - name
       - phone
+    GeneratePlanRequest:
+      type: object
+      description: Fields are declared in snake_case, and are camelCase in JSON, errors
+        and OpenAPI.
+      properties:
+        assessmentId:
+          type: string
+          format: uuid
+      required:
+      - assessmentId
     GenerationStage:
       enum:
       - queued
