@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useConnectivityEvents } from '@/api/connectivity';
 import { AccountContext, useSessionState } from '@/auth/SessionContext';
 import { useDevice } from '@/device/DeviceContext';
+import { DraftEffects } from '@/screens/Assessment/DraftEffects';
 import { SyncRunner } from '@/sync/SyncRunner';
 import { useNavigationTheme } from '@/theme/navigationTheme';
 
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactNode {
           <QueryClientProvider client={session.account.queryClient}>
             <SyncRunner />
             <SignedInNavigator />
+            <DraftEffects />
           </QueryClientProvider>
         </AccountContext>
       ) : (

@@ -75,8 +75,9 @@ export class EditQueue {
       ],
     });
     if (this.state.isRetrying) return;
-    if (isTextEdit(edit)) this.scheduleSend(TYPING_DELAY_MS);
-    else this.sendNow();
+    if (!isTextEdit(edit)) this.sendNow();
+    // The timer is not restarted, or continuous typing would postpone the save without limit.
+    else if (this.timer === undefined) this.scheduleSend(TYPING_DELAY_MS);
   }
 
   /** Sends without waiting for the backoff. Rejects with the error that left edits queued. */

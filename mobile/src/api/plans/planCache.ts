@@ -36,11 +36,13 @@ export class PlanCache {
     this.updateList((items) => items.map((item) => (isOlder(item) ? toListItem(plan) : item)));
   }
 
-  /** Stores the item that a generation request returned. */
+  /** Stores the item that a generation request returned, unless a later one has arrived. */
   saveListItem(newItem: PlanListItem): void {
     this.updateList((items) =>
       items.some(({ id }) => id === newItem.id)
-        ? items.map((item) => (item.id === newItem.id ? newItem : item))
+        ? items.map((item) =>
+            item.id === newItem.id && item.revision <= newItem.revision ? newItem : item,
+          )
         : [newItem, ...items],
     );
   }
