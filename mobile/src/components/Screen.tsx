@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   type ScrollViewInstance,
   type StyleProp,
@@ -12,9 +11,9 @@ import {
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
-import { useAppTheme } from '@/theme/useAppTheme';
 
 import { ActionBar } from './ActionBar';
+import { RefreshControl } from './RefreshControl';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const MARGINS = { list: spacing.lg, form: spacing.xl, wide: spacing.xxl } as const;
@@ -47,7 +46,6 @@ export function Screen({
   contentStyle,
   ...headerProps
 }: ScreenProps): ReactElement {
-  const { colors } = useAppTheme();
   const styles = useStyles();
   const insets = useScreenInsets();
   const paddingHorizontal = MARGINS[margin];
@@ -70,15 +68,7 @@ export function Screen({
             contentStyle,
           ]}
           refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={onRefresh}
-                tintColor={colors.primary}
-                colors={[colors.primary]}
-                progressBackgroundColor={colors.surface}
-              />
-            )
+            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
           }
         >
           {children}

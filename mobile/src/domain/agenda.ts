@@ -70,3 +70,8 @@ export function buildAgenda(
     totalCount: countedItems.length,
   };
 }
+
+/** Returns overdue and today's items as one list, so that a short preview leads with safety. */
+export function listDueItems({ overdueItems, todayItems }: Agenda): AgendaItem[] {
+  return [...overdueItems, ...todayItems].sort(compareItems);
+}

@@ -35,6 +35,11 @@ export function formatLongDate(date: CalendarDate): string {
   return format(parseCalendarDate(date), 'MMMM d, yyyy');
 }
 
+/** Formats as "Sunday, March 14". */
+export function formatWeekdayDate(date: CalendarDate): string {
+  return format(parseCalendarDate(date), 'EEEE, MMMM d');
+}
+
 export function compareCalendarDates(left: CalendarDate, right: CalendarDate): number {
   return Number(left > right) - Number(left < right);
 }

@@ -43,3 +43,7 @@ export function filterUnsubmittedDrafts<Item extends Pick<Draft, 'id'>>(
   const assessmentIds = new Set(plans.map(({ assessmentId }) => assessmentId));
   return drafts.filter(({ id }) => !assessmentIds.has(id));
 }
+
+export function isUnfinished({ status }: PlanListItem): boolean {
+  return status === 'generating' || status === 'failed';
+}

@@ -6,8 +6,6 @@ import {
   type Step,
 } from '@/api/generated/schema';
 
-import { compareCalendarDates } from './calendarDate';
-
 export type SectionKey = 'beforeRelease' | 'beforeSeparation' | Phase;
 
 export interface PlanSection {
@@ -22,14 +20,11 @@ export function getSectionKey(plan: Pick<Plan, 'transitionType'>, step: Step): S
   return plan.transitionType === 'military' ? 'beforeSeparation' : 'beforeRelease';
 }
 
-/** Returns the sections that have steps. Within a section, steps are sorted by due date. */
+/** Returns the sections that have steps. Steps keep the server's order, which leads with safety. */
 export function groupStepsBySection(plan: Pick<Plan, 'steps' | 'transitionType'>): PlanSection[] {
-  const sortedSteps = [...plan.steps].sort(
-    (left, right) => compareCalendarDates(left.dueDate, right.dueDate) || left.order - right.order,
-  );
   return SECTION_KEYS.map((key) => ({
     key,
-    steps: sortedSteps.filter((step) => getSectionKey(plan, step) === key),
+    steps: plan.steps.filter((step) => getSectionKey(plan, step) === key),
   })).filter(({ steps }) => steps.length > 0);
 }
 
@@ -40,4 +35,9 @@ export function countDone(items: readonly { done: boolean }[]): number {
 /** Returns the resources of `step` in the order of `step.resourceIds`, inactive ones included. */
 export function getLinkedResources(plan: Pick<Plan, 'resources'>, step: Step): Resource[] {
   return step.resourceIds.flatMap((id) => plan.resources.find((item) => item.id === id) ?? []);
+}
+
+/** Splits a plan's summary or a step's description. */
+export function splitParagraphs(text: string): string[] {
+  return text.split('\n\n').filter(Boolean);
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useConnectivityEvents } from '@/api/connectivity';
 import { AccountContext, useSessionState } from '@/auth/SessionContext';
+import { MilestoneProvider } from '@/components/plan/MilestoneProvider';
 import { useDevice } from '@/device/DeviceContext';
 import { DraftEffects } from '@/screens/Assessment/DraftEffects';
 import { SyncRunner } from '@/sync/SyncRunner';
@@ -36,7 +37,9 @@ export function RootNavigator(): ReactNode {
         <AccountContext value={session.account}>
           <QueryClientProvider client={session.account.queryClient}>
             <SyncRunner />
-            <SignedInNavigator />
+            <MilestoneProvider>
+              <SignedInNavigator />
+            </MilestoneProvider>
             <DraftEffects />
           </QueryClientProvider>
         </AccountContext>
