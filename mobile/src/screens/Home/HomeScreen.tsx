@@ -1,5 +1,39 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function HomeScreen(): ReactNode {
-  return null;
+import { useActivePlan } from '@/api/plans/useActivePlan';
+import { HelpButton } from '@/components/HelpButton';
+import { NoPlanCard } from '@/components/plan/NoPlanCard';
+import { QueryPlaceholder } from '@/components/plan/QueryPlaceholder';
+import { Screen } from '@/components/Screen';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useToday } from '@/hooks/useToday';
+import { SyncStatus } from '@/sync/SyncStatus';
+
+import { ActivePlanCard } from './ActivePlanCard';
+import { ShortcutTiles } from './ShortcutTiles';
+import { TodayPreview } from './TodayPreview';
+import { UnfinishedWork } from './UnfinishedWork';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const today = useToday();
+  const query = useActivePlan();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const plan = query.data;
+  return (
+    <Screen
+      title={t('title')}
+      right={<HelpButton isCompact />}
+      header={<SyncStatus />}
+      {...pullToRefresh}
+    >
+      {plan === undefined && <QueryPlaceholder query={query} />}
+      {plan === null && <NoPlanCard />}
+      {plan && <ActivePlanCard plan={plan} today={today} />}
+      {plan && <TodayPreview key={plan.id} plan={plan} today={today} />}
+      <UnfinishedWork />
+      <ShortcutTiles />
+    </Screen>
+  );
 }

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Step, Task } from '@/api/generated/schema';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { createStyles } from '@/theme/createStyles';
+
+import { CategoryTile } from '../CategoryTile';
+import { Checkbox } from '../Checkbox';
+import { joinLabels } from '../joinLabels';
+import { ScalePressable } from '../ScalePressable';
+import { Text } from '../Text';
+import { WrapRow } from '../WrapRow';
+import { DueTag } from './DueTag';
+import { formatDueText, getDueState } from './dueText';
+import { formatStepMark, StepMarkTag } from './StepMarkTag';
+import type { SetDone } from './useSetDone';
+
+interface AgendaRowProps {
+  step: Step;
+  /** Null when the row stands for the step itself. */
+  task: Task | null;
+  today: CalendarDate;
+  onSetDone: SetDone;
+}
+
+/** A checkbox beside a button that opens the step. Ticking keeps the row's height. */
+export const AgendaRow = memo(function AgendaRow({
+  step,
+  task,
+  today,
+  onSetDone,
+}: AgendaRowProps): ReactElement {
+  const { t } = useTranslation('plan');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const item = task ?? step;
+  const stepTitle = task && step.title;
+  const mark = formatStepMark(t, step);
+  const isLate = getDueState({ dueDate: item.dueDate, done: false }, today) === 'overdue';
+  return (
+    <View style={styles.row}>
+      <Checkbox
+        label={item.title}
+        isChecked={item.done}
+        onChange={(done) => onSetDone({ stepId: step.id, taskId: task?.id }, done)}
+      />
+      <ScalePressable
+        scale="row"
+        aria-label={joinLabels(t('openStep'), step.title, formatDueText(t, item, today), mark)}
+        onPress={() => navigation.navigate('StepDetail', { planId: step.planId, stepId: step.id })}
+        style={styles.body}
+      >
+        <View style={styles.texts}>
+          <Text
+            variant="bodyStrong"
+            color={item.done ? 'onSurfaceVariant' : 'onSurface'}
+            style={item.done && styles.doneTitle}
+          >
+            {item.title}
+          </Text>
+          {stepTitle && <Text variant="secondary">{stepTitle}</Text>}
+          {(isLate || mark) && (
+            <WrapRow style={styles.tags}>
+              {isLate && <DueTag item={item} today={today} />}
+              <StepMarkTag step={step} />
+            </WrapRow>
+          )}
+        </View>
+        <CategoryTile category={step.category} size={36} />
+      </ScalePressable>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xs },
+  body: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.md,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  doneTitle: { textDecorationLine: 'line-through' },
+  tags: { gap: spacing.xs, marginTop: spacing.xs },
+}));

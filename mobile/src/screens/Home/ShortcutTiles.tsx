@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useProfile } from '@/api/profile/useProfile';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { joinLabels } from '@/components/joinLabels';
+import { PastelCard } from '@/components/PastelCard';
+import { useQuota } from '@/components/plan/useQuota';
+import { Text } from '@/components/Text';
+import type { PastelName } from '@/theme/colors';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { useStyles } from './styles';
+
+interface ShortcutTileProps {
+  icon: IconName;
+  pastelName: PastelName;
+  title: string;
+  description: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function ShortcutTile({
+  icon,
+  pastelName,
+  title,
+  description,
+  disabled,
+  onPress,
+}: ShortcutTileProps): ReactElement {
+  const { colors, pastels } = useAppTheme();
+  const styles = useStyles();
+  const pastel = disabled
+    ? { tint: colors.surfaceDisabled, ink: colors.outline }
+    : pastels[pastelName];
+  return (
+    <PastelCard
+      colors={pastel}
+      aria-label={joinLabels(title, description)}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <IconTile icon={icon} colors={{ tint: colors.surface, ink: pastel.ink }} />
+      <View>
+        <Text variant="bodyStrong" color={disabled ? 'onSurfaceVariant' : 'onSurface'}>
+          {title}
+        </Text>
+        <Text variant="secondary">{description}</Text>
+      </View>
+    </PastelCard>
+  );
+}
+
+export function ShortcutTiles(): ReactElement {
+  const { t } = useTranslation(['home', 'plan', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const county = useProfile().data?.county;
+  const quota = useQuota();
+  return (
+    <View style={styles.tiles}>
+      <ShortcutTile
+        icon="plus"
+        pastelName="yellow"
+        title={t('plan:quota.newPlan')}
+        description={quota.text}
+        disabled={quota.isExhausted}
+        onPress={() => navigation.navigate('Assessment')}
+      />
+      <ShortcutTile
+        icon="map-marker-outline"
+        pastelName="teal"
+        title={t('directory')}
+        description={county ? t('common:county.name', { county }) : t('directoryNoCounty')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Directory' })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Plan } from '@/api/generated/schema';
+import { Button } from '@/components/Button';
+import { AgendaGroup } from '@/components/plan/AgendaGroup';
+import { ClearDayCard } from '@/components/plan/ClearDayCard';
+import { useAgenda } from '@/components/plan/useAgenda';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { listDueItems } from '@/domain/agenda';
+import type { CalendarDate } from '@/domain/calendarDate';
+
+import { useStyles } from './styles';
+
+const MAX_ROW_COUNT = 3;
+
+export function TodayPreview({ plan, today }: { plan: Plan; today: CalendarDate }): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { agenda, setDone } = useAgenda(plan, today);
+  const items = listDueItems(agenda);
+  const hiddenCount = items.length - MAX_ROW_COUNT;
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t('today')}
+        right={
+          <Button
+            variant="text"
+            label={t('common:actions.seeAll')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+          />
+        }
+      />
+      {items.length > 0 ? (
+        <AgendaGroup items={items.slice(0, MAX_ROW_COUNT)} today={today} onSetDone={setDone} />
+      ) : (
+        <ClearDayCard agenda={agenda} today={today} />
+      )}
+      {hiddenCount > 0 && (
+        <Text variant="secondary" align="center" style={styles.hiddenCount}>
+          {t('moreItems', { count: hiddenCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
