@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOnline } from '@/api/connectivity';
+import type { Plan } from '@/api/generated/schema';
+import { useReschedulePlan } from '@/api/plans/useReschedulePlan';
+import { Button } from '@/components/Button';
+import { DateField } from '@/components/DateField';
+import { Icon } from '@/components/Icon';
+import { joinLabels } from '@/components/joinLabels';
+import { RequestBanner } from '@/components/plan/RequestBanner';
+import { ScalePressable } from '@/components/ScalePressable';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useToast } from '@/components/Toast';
+import { getReleaseDateRange } from '@/domain/assessment';
+import { type CalendarDate, formatLongDate } from '@/domain/calendarDate';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { useStyles } from './styles';
+
+interface ReleaseDateRowProps {
+  plan: Plan;
+  today: CalendarDate;
+}
+
+function RescheduleSheet({
+  plan,
+  today,
+  onClose,
+}: ReleaseDateRowProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('plan');
+  const { showToast } = useToast();
+  const isOnline = useIsOnline();
+  const reschedule = useReschedulePlan(plan.id);
+  const [releaseDate, setReleaseDate] = useState(plan.releaseDate);
+  const dateRange = getReleaseDateRange(undefined, today);
+
+  function submitDate(): void {
+    reschedule.mutate(releaseDate, {
+      onSuccess: () => {
+        onClose();
+        showToast({ message: t('reschedule.done') });
+      },
+    });
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={t(`reschedule.${plan.transitionType}.title`)}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('reschedule.submit')}
+          isBusy={reschedule.isPending}
+          disabled={!isOnline || releaseDate === plan.releaseDate}
+          onPress={submitDate}
+        />
+      }
+    >
+      <RequestBanner error={reschedule.error} />
+      <Text color="onSurfaceVariant">{t('reschedule.message')}</Text>
+      <DateField
+        label={t(`reschedule.${plan.transitionType}.label`)}
+        value={releaseDate}
+        {...dateRange}
+        onChange={setReleaseDate}
+      />
+    </Sheet>
+  );
+}
+
+export function ReleaseDateRow({ plan, today }: ReleaseDateRowProps): ReactElement {
+  const { t } = useTranslation(['plan', 'common']);
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const dateText = formatLongDate(plan.releaseDate);
+  return (
+    <>
+      <ScalePressable
+        scale="row"
+        aria-label={joinLabels(t(`reschedule.${plan.transitionType}.title`), dateText)}
+        onPress={() => setIsOpen(true)}
+        style={styles.releaseDate}
+      >
+        <Icon name="calendar-blank-outline" size={22} color={colors.primary} />
+        <View style={styles.fill}>
+          <Text variant="caption" color="onSurfaceVariant">
+            {t(`reschedule.${plan.transitionType}.label`)}
+          </Text>
+          <Text variant="label">{dateText}</Text>
+        </View>
+        <Text variant="label" color="primary">
+          {t('common:actions.change')}
+        </Text>
+      </ScalePressable>
+      {isOpen && <RescheduleSheet plan={plan} today={today} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

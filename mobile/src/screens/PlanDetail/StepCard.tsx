@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Resource, Step } from '@/api/generated/schema';
+import { Card } from '@/components/Card';
+import { CategoryTag } from '@/components/CategoryTag';
+import { Checkbox } from '@/components/Checkbox';
+import { Icon } from '@/components/Icon';
+import { joinLabels } from '@/components/joinLabels';
+import { DueTag } from '@/components/plan/DueTag';
+import { formatDueText } from '@/components/plan/dueText';
+import { formatStepMark, StepMarkTag } from '@/components/plan/StepMarkTag';
+import type { SetDone } from '@/components/plan/useSetDone';
+import { ScalePressable } from '@/components/ScalePressable';
+import { Text } from '@/components/Text';
+import { WrapRow } from '@/components/WrapRow';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { getLinkedResources, splitParagraphs } from '@/domain/planSections';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { useStyles } from './styles';
+
+interface StepCardProps {
+  step: Step;
+  /** All the resources of the plan. */
+  resources: Resource[];
+  today: CalendarDate;
+  onSetDone: SetDone;
+}
+
+function ResourceLine({
+  resource: { name, active, county },
+}: {
+  resource: Resource;
+}): ReactElement {
+  const { t } = useTranslation('plan');
+  const styles = useStyles();
+  const color = active ? 'onPrimaryContainer' : 'warning';
+  const activeIcon = county ? 'map-marker-outline' : 'phone-outline';
+  return (
+    <View style={styles.resourceLine}>
+      <Icon
+        name={active ? activeIcon : 'alert-outline'}
+        size={16}
+        color={useAppTheme().colors[color]}
+      />
+      <Text variant="label" color={color} numberOfLines={1} style={styles.fill}>
+        {active ? name : t('resourceUnavailable', { name })}
+      </Text>
+    </View>
+  );
+}
+
+export const StepCard = memo(function StepCard({
+  step,
+  resources,
+  today,
+  onSetDone,
+}: StepCardProps): ReactElement {
+  const { t } = useTranslation(['plan', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const linkedResources = getLinkedResources({ resources }, step);
+  return (
+    <Card style={styles.stepCard}>
+      <Checkbox
+        label={step.title}
+        isChecked={step.done}
+        onChange={(done) => onSetDone({ stepId: step.id }, done)}
+      />
+      <ScalePressable
+        scale="row"
+        aria-label={joinLabels(
+          t('openStep'),
+          step.title,
+          formatDueText(t, step, today),
+          t(`common:categories.${step.category}.short`),
+          formatStepMark(t, step),
+        )}
+        onPress={() => navigation.navigate('StepDetail', { planId: step.planId, stepId: step.id })}
+        style={styles.stepBody}
+      >
+        <View style={styles.stepTitleRow}>
+          <Text
+            variant="bodyStrong"
+            color={step.done ? 'onSurfaceVariant' : 'onSurface'}
+            style={styles.fill}
+          >
+            {step.title}
+          </Text>
+          <Icon name="chevron-right" size={22} />
+        </View>
+        <WrapRow style={styles.tags}>
+          <DueTag item={step} today={today} />
+          <CategoryTag category={step.category} />
+          <StepMarkTag step={step} />
+        </WrapRow>
+        {!!step.description && (
+          <Text variant="secondary" numberOfLines={2}>
+            {splitParagraphs(step.description)[0]}
+          </Text>
+        )}
+        {linkedResources.length > 0 && (
+          <View style={styles.resourceStrip}>
+            {linkedResources.map((resource) => (
+              <ResourceLine key={resource.id} resource={resource} />
+            ))}
+          </View>
+        )}
+      </ScalePressable>
+    </Card>
+  );
+});

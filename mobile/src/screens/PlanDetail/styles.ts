@@ -1,0 +1,57 @@
+import { createStyles } from '@/theme/createStyles';
+
+export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  fill: { flex: 1 },
+  toolbar: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  toolbarActions: { flex: 1, justifyContent: 'flex-end' },
+  toolbarButton: { gap: spacing.xs, paddingHorizontal: spacing.md + spacing.xxs },
+
+  summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  summaryCard: { gap: spacing.md },
+  summaryTitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summaryTitles: { flex: 1, gap: spacing.sm },
+  notice: { paddingHorizontal: spacing.xs },
+  releaseDate: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.thumbnail,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+  },
+
+  chipBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.lg,
+    backgroundColor: colors.background,
+  },
+  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
+  heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+
+  stepCard: {
+    flexDirection: 'row',
+    gap: 0,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+    padding: spacing.xs,
+  },
+  stepBody: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md, paddingRight: spacing.md },
+  stepTitleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  tags: { gap: spacing.xs },
+  resourceStrip: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.small,
+    borderCurve: 'continuous',
+    backgroundColor: colors.primaryContainer,
+  },
+  resourceLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  footer: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+}));

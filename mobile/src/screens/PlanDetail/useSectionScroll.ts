@@ -1,0 +1,61 @@
+import { type RefObject, useEffect, useRef, useState } from 'react';
+import type { FlatList, FlatListProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { SectionKey } from '@/domain/planSections';
+
+import type { Row } from './rows';
+
+const RETRY_DELAY_MS = 50;
+
+type ListCallbacks = Required<
+  Pick<FlatListProps<Row>, 'onViewableItemsChanged' | 'onScrollToIndexFailed'>
+>;
+
+interface SectionScroll {
+  listCallbacks: ListCallbacks;
+  visibleSectionKey: SectionKey | undefined;
+  /** `viewOffset` is the height of the sticky bar that covers the top of the list. */
+  scrollToRow: (index: number, viewOffset: number) => void;
+}
+
+/** Tracks the section at the top of the list, and scrolls to rows that may not be rendered yet. */
+export function useSectionScroll(listRef: RefObject<FlatList<Row> | null>): SectionScroll {
+  const isReducedMotion = useReducedMotion();
+  const [visibleSectionKey, setVisibleSectionKey] = useState<SectionKey>();
+  const viewOffsetRef = useRef(0);
+  const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(retryTimerRef.current), []);
+
+  function scrollToRow(index: number, viewOffset: number): void {
+    clearTimeout(retryTimerRef.current);
+    viewOffsetRef.current = viewOffset;
+    listRef.current?.scrollToIndex({ index, viewOffset, animated: !isReducedMotion });
+  }
+
+  // Held in state because FlatList does not accept a new onViewableItemsChanged.
+  const [onViewableItemsChanged] = useState<ListCallbacks['onViewableItemsChanged']>(() => {
+    const handleChange: ListCallbacks['onViewableItemsChanged'] = ({ viewableItems }) => {
+      // The first viewable row lies under the sticky bar.
+      const row = (viewableItems[1] ?? viewableItems[0])?.item;
+      setVisibleSectionKey(row?.sectionKey);
+    };
+    return handleChange;
+  });
+
+  const onScrollToIndexFailed: ListCallbacks['onScrollToIndexFailed'] = (failure) => {
+    const { index, averageItemLength } = failure;
+    // Scrolling to the estimated offset makes the list render and measure further rows.
+    listRef.current?.scrollToOffset({ offset: averageItemLength * index, animated: false });
+    retryTimerRef.current = setTimeout(
+      () => scrollToRow(index, viewOffsetRef.current),
+      RETRY_DELAY_MS,
+    );
+  };
+
+  return {
+    listCallbacks: { onViewableItemsChanged, onScrollToIndexFailed },
+    visibleSectionKey,
+    scrollToRow,
+  };
+}
