@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Plan } from '@/api/generated/schema';
+import { Button } from '@/components/Button';
+import { AgendaGroup } from '@/components/plan/AgendaGroup';
+import { ClearDayCard } from '@/components/plan/ClearDayCard';
+import { useAgenda } from '@/components/plan/useAgenda';
+import type { SetDone } from '@/components/plan/useSetDone';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import type { AgendaItem } from '@/domain/agenda';
+import { addCalendarDays, type CalendarDate, formatShortDate } from '@/domain/calendarDate';
+import { computePercentDone } from '@/domain/progress';
+import type { ColorName } from '@/theme/colors';
+
+import { useStyles } from './styles';
+
+/** After weeks away, a whole backlog would bury today's tasks and be slow to draw. */
+const PAGE_SIZE = 8;
+
+interface AgendaSectionProps {
+  title: string;
+  titleColor?: ColorName;
+  items: readonly AgendaItem[];
+  today: CalendarDate;
+  onSetDone: SetDone;
+}
+
+function AgendaSection({
+  title,
+  titleColor,
+  items,
+  ...groupProps
+}: AgendaSectionProps): ReactElement | null {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  if (items.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <Text variant="heading" color={titleColor} style={styles.heading}>
+        {title}
+      </Text>
+      <AgendaGroup items={items.slice(0, rowCount)} {...groupProps} />
+      {items.length > rowCount && (
+        <Button
+          variant="text"
+          label={t('showMore', { count: items.length - rowCount })}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function DayAgenda({ plan, today }: { plan: Plan; today: CalendarDate }): ReactElement {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const { agenda, setDone } = useAgenda(plan, today);
+  const { overdueItems, todayItems, nextItems, doneCount, totalCount } = agenda;
+  const isClear = doneCount === totalCount;
+  const nextDate = nextItems[0]?.dueDate;
+  const sectionProps = { today, onSetDone: setDone };
+  return (
+    <>
+      {totalCount > 0 && (
+        <View style={styles.progressStrip}>
+          <Text variant="bodyStrong" color="onPrimaryContainer">
+            {t('progress', { doneCount, totalCount })}
+          </Text>
+          <ProgressBar
+            label={t('progressLabel')}
+            percent={computePercentDone(doneCount, totalCount)}
+            style={styles.progressBar}
+          />
+        </View>
+      )}
+      <AgendaSection
+        title={t('overdue')}
+        titleColor="error"
+        items={overdueItems}
+        {...sectionProps}
+      />
+      <AgendaSection title={t('dueToday')} items={todayItems} {...sectionProps} />
+      {isClear && <ClearDayCard agenda={agenda} today={today} />}
+      {isClear && nextDate && (
+        <AgendaSection
+          title={
+            nextDate === addCalendarDays(today, 1)
+              ? t('tomorrow')
+              : t('next', { date: formatShortDate(nextDate, today) })
+          }
+          items={nextItems}
+          {...sectionProps}
+        />
+      )}
+    </>
+  );
+}
