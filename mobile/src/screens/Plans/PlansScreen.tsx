@@ -1,5 +1,38 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PlansScreen(): ReactNode {
-  return null;
+import { Button } from '@/components/Button';
+import { joinLabels } from '@/components/joinLabels';
+import { useQuota } from '@/components/plan/useQuota';
+import { Screen } from '@/components/Screen';
+import { SyncStatus } from '@/sync/SyncStatus';
+
+import { PlanList } from './PlanList';
+
+export function PlansScreen(): ReactElement {
+  const { t } = useTranslation(['plans', 'plan']);
+  const navigation = useNavigation();
+  const quota = useQuota();
+  const newPlanLabel = t('plan:quota.newPlan');
+  return (
+    <Screen
+      isScrollable={false}
+      title={t('title')}
+      subtitle={quota.isExhausted ? undefined : t('remaining', { quota: quota.text })}
+      header={<SyncStatus />}
+      right={
+        <Button
+          isCompact
+          icon="plus"
+          label={newPlanLabel}
+          aria-label={joinLabels(newPlanLabel, quota.text)}
+          disabled={quota.isExhausted}
+          onPress={() => navigation.navigate('Assessment')}
+        />
+      }
+    >
+      <PlanList />
+    </Screen>
+  );
 }
