@@ -40,8 +40,10 @@ const PERMISSION_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
 /** Adds the identifiers, permissions and backup rules to app.json. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (process.env.NODE_ENV === 'production' && apiUrl && !apiUrl.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_API_URL must use https in a release build, got ${apiUrl}`);
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https address in a release build, got ${apiUrl}`,
+    );
   }
   return {
     ...config,

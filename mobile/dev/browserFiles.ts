@@ -13,6 +13,12 @@ export const browserFiles: Files = {
     downloadFile(file);
     return true;
   },
+  async download({ name, url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+    downloadFile({ name, mimeType: 'application/octet-stream', content: await response.text() });
+    return true;
+  },
   share: async (file) => downloadFile(file),
   removeTemporaryFiles: () => undefined,
 };

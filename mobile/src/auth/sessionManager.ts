@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import type { Session } from '@/api/generated/schema';
 import type { DeviceServices } from '@/device/services';
 import {
@@ -8,14 +10,21 @@ import {
 
 import { type Account, loadAccount, unloadAccount } from './account';
 
+/** `unconfirmed` follows a 401, which means either that the account is gone or the token revoked. */
+type DeletionOutcome = 'confirmed' | 'unconfirmed';
+
+type SignedOutState = { status: 'signedOut'; hasExpired: boolean; deletion?: DeletionOutcome };
+
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'signedOut'; hasExpired: boolean }
-  | { status: 'signedIn'; account: Account };
+  | SignedOutState
+  | { status: 'signedIn'; account: Account }
+  | { status: 'deleting'; account: Account };
 
 const TOKEN_KEY = 'token';
 // Kept outside the secure store: the iOS keychain outlives an uninstall, and this value does not.
 const USER_ID_KEY = 'userId';
+const DELETION_PENDING_NAME = 'deletionPending';
 
 export class SessionManager {
   private state: SessionState = { status: 'loading' };
@@ -66,29 +75,44 @@ export class SessionManager {
     await this.erase(account);
   }
 
-  async erase(account: Account): Promise<void> {
+  /** Enters the `deleting` state, which survives a restart and ends only in `erase`. */
+  async startDeletion(): Promise<void> {
+    if (this.state.status !== 'signedIn') return;
+    const { account } = this.state;
+    await account.storage.write(DELETION_PENDING_NAME, true);
+    this.setState({ status: 'deleting', account });
+  }
+
+  async erase(account: Account, deletion?: DeletionOutcome): Promise<void> {
     await Promise.all([
-      this.deactivate(account, { hasExpired: false }),
+      this.deactivate(account, { hasExpired: false, deletion }),
       this.services.keyValueStore.removeItem(USER_ID_KEY),
       account.storage.erase(),
     ]);
   }
 
   private async activate(session: Session, storage: AccountStorage): Promise<void> {
-    const account = await loadAccount(this.services, session, storage, this.handleUnauthorized);
-    this.setState({ status: 'signedIn', account });
+    const [account, isDeletionPending] = await Promise.all([
+      loadAccount(this.services, session, storage, this.handleUnauthorized),
+      storage.read(DELETION_PENDING_NAME, z.boolean()).catch(() => false),
+    ]);
+    this.setState({ status: isDeletionPending ? 'deleting' : 'signedIn', account });
   }
 
-  private async deactivate(account: Account, { hasExpired }: { hasExpired: boolean }) {
-    this.setState({ status: 'signedOut', hasExpired });
+  private async deactivate(account: Account, reason: Omit<SignedOutState, 'status'>) {
+    this.setState({ status: 'signedOut', ...reason });
     unloadAccount(account);
     await this.services.secureStore.removeItem(TOKEN_KEY);
   }
 
-  /** Removes only the token, so that unsent edits are sent when the same user signs in again. */
   private handleUnauthorized = (account: Account): void => {
-    if (this.state.status !== 'signedIn' || this.state.account !== account) return;
-    void this.deactivate(account, { hasExpired: true });
+    if (!('account' in this.state) || this.state.account !== account) return;
+    if (this.state.status === 'deleting') {
+      void this.erase(account, 'unconfirmed');
+    } else {
+      // Removes only the token, so that unsent edits are sent when the same user signs in again.
+      void this.deactivate(account, { hasExpired: true });
+    }
   };
 
   private setState(state: SessionState): void {

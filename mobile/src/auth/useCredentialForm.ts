@@ -10,19 +10,22 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
 
-type FieldName = 'email' | 'password' | 'code';
-
 // The schemas check length and format, so these are the only reasons left for a refusal.
 const REFUSAL_MESSAGE_KEYS = {
   email: 'validation.emailInvalid',
   password: 'validation.passwordTooCommon',
   code: 'validation.codeRefused',
+  currentPassword: 'validation.currentPasswordWrong',
+  newPassword: 'validation.passwordTooCommon',
 } as const;
+
+type FieldName = keyof typeof REFUSAL_MESSAGE_KEYS;
 
 function findRefusedField(error: unknown): FieldName | undefined {
   if (!(error instanceof ApiError)) return undefined;
   if (error.code === 'invalid_code') return 'code';
-  return (['email', 'password'] as const).find((name) => name in error.fields);
+  if (error.code === 'wrong_password') return 'currentPassword';
+  return (['email', 'password', 'newPassword'] as const).find((name) => name in error.fields);
 }
 
 interface CredentialForm<Values extends FieldValues> {

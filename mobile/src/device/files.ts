@@ -9,9 +9,17 @@ export interface OutgoingFile {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
+export interface RemoteFile {
+  name: string;
+  url: string;
+  headers: Record<string, string>;
+}
+
 export interface Files {
   /** Writes `file` to a directory that the user picks. Resolves to false on cancellation. */
   save(file: OutgoingFile): Promise<boolean>;
+  /** As `save`, for a response that may not fit in memory. Rejects on a status other than 2xx. */
+  download(file: RemoteFile): Promise<boolean>;
   /** Opens the share sheet. The system does not report whether the user sent the file. */
   share(file: OutgoingFile): Promise<void>;
   /** Deletes the copies that `share` left in the cache. */
@@ -54,6 +62,21 @@ export const nativeFiles: Files = {
     const directory = await pickDirectory();
     if (!directory) return false;
     await directory.createFile(getUnusedName(directory, name), mimeType).write(content);
+    return true;
+  },
+
+  async download({ name, url, headers }) {
+    const directory = await pickDirectory();
+    if (!directory) return false;
+    // Downloaded to the cache first, so that a failure leaves no partial file in `directory`.
+    getTemporaryDirectory().create({ idempotent: true });
+    const file = new File(getTemporaryDirectory(), getUnusedName(directory, name));
+    try {
+      await File.downloadFileAsync(url, file, { headers, idempotent: true });
+      await file.copy(directory);
+    } finally {
+      if (file.exists) file.delete();
+    }
     return true;
   },
 

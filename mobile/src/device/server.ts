@@ -12,10 +12,13 @@ export interface Server {
 const DEV_API_PORT = 8000;
 
 function getApiUrl(): string {
-  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
   // hostUri is set only when the bundle comes from `expo start`, whose machine also runs the API.
   const hostUri = Constants.expoConfig?.hostUri;
-  if (!hostUri) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+  if (!hostUri && !configuredUrl?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https address, got ${configuredUrl}`);
+  }
+  if (configuredUrl) return configuredUrl;
   return `http://${new URL(`http://${hostUri}`).hostname}:${DEV_API_PORT}`;
 }
 

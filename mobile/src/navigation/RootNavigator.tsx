@@ -10,6 +10,7 @@ import { DraftEffects } from '@/screens/Assessment/DraftEffects';
 import { SyncRunner } from '@/sync/SyncRunner';
 import { useNavigationTheme } from '@/theme/navigationTheme';
 
+import { DeletionNavigator } from './DeletionNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -33,14 +34,20 @@ export function RootNavigator(): ReactNode {
   // The key discards the navigation state whenever the account changes.
   return (
     <NavigationContainer key={session.status} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      {session.status === 'signedIn' ? (
+      {'account' in session ? (
         <AccountContext value={session.account}>
           <QueryClientProvider client={session.account.queryClient}>
-            <SyncRunner />
-            <MilestoneProvider>
-              <SignedInNavigator />
-            </MilestoneProvider>
-            <DraftEffects />
+            {session.status === 'deleting' ? (
+              <DeletionNavigator />
+            ) : (
+              <>
+                <SyncRunner />
+                <MilestoneProvider>
+                  <SignedInNavigator />
+                </MilestoneProvider>
+                <DraftEffects />
+              </>
+            )}
           </QueryClientProvider>
         </AccountContext>
       ) : (

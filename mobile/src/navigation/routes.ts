@@ -27,6 +27,7 @@ export type StackParams = {
   ChangePassword: undefined;
   Privacy: undefined;
   Credits: undefined;
+  DeletionPending: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<

@@ -1,11 +1,12 @@
 import { Text } from 'react-native';
 
-import type { OutgoingFile } from '@/device/files';
+import type { OutgoingFile, RemoteFile } from '@/device/files';
 import type { PdfDocument, PdfPreviewProps } from '@/device/pdf';
 
 export function createFakeFiles() {
   return {
     save: jest.fn(async (_file: OutgoingFile) => true),
+    download: jest.fn(async (_file: RemoteFile) => true),
     share: jest.fn(async (_file: OutgoingFile) => undefined),
     removeTemporaryFiles: jest.fn(),
   };

@@ -23,6 +23,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
   const { height, fontScale } = useWindowDimensions();
   const session = useSessionState();
   const hasExpired = session.status === 'signedOut' && session.hasExpired;
+  const deletion = session.status === 'signedOut' ? session.deletion : undefined;
   return (
     <Screen margin="wide">
       <View style={styles.introduction}>
@@ -35,7 +36,13 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
       {hasExpired && (
         <Banner title={t('sessionExpired.title')} message={t('sessionExpired.message')} />
       )}
-      {!hasExpired && height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+      {deletion && (
+        <Banner
+          tone={deletion === 'confirmed' ? 'success' : 'info'}
+          message={t(`deletion.${deletion}`)}
+        />
+      )}
+      {!hasExpired && !deletion && height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
         <View style={styles.illustration}>
           <Illustration name="steps" width={230} />
         </View>
