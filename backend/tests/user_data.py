@@ -34,6 +34,10 @@ def get_row_ids_by_model():
     return {model: set(model._base_manager.values_list("pk", flat=True)) for model in USER_MODELS}
 
 
+def read_all_rows():
+    return [list(model._base_manager.order_by("pk").values()) for model in USER_MODELS]
+
+
 def create_user_data(user):
     """Give `user` a row in each of USER_MODELS. Returns the task, which leads to its parents."""
     create_token(user=user)

@@ -8,13 +8,9 @@ from django.db import transaction
 from plans.models import Step
 from tests.concurrency import call_and_close_connection, wait_until_blocked
 from tests.factories import StepFactory
-from tests.user_data import USER_MODELS, create_user_data
+from tests.user_data import create_user_data, read_all_rows
 
 NEW_KEY = Fernet.generate_key().decode()
-
-
-def read_all_rows():
-    return [list(model._base_manager.order_by("pk").values()) for model in USER_MODELS]
 
 
 def test_every_row_is_readable_with_the_new_key_alone(user, settings, monkeypatch):
