@@ -10,8 +10,8 @@ export function chooseOption(page: Page, name: string | RegExp) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-export async function chooseDate(page: Page, date: string) {
-  await pressButton(page, /^(Release|Separation) date/);
+export async function chooseDate(page: Page, date: string, label = /^(Release|Separation) date/) {
+  await pressButton(page, label);
   await page.getByLabel('Date', { exact: true }).fill(date);
   await pressButton(page, 'Done');
 }

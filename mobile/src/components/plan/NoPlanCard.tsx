@@ -5,17 +5,15 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { usePlans } from '@/api/plans/usePlans';
 import { createStyles } from '@/theme/createStyles';
-import { useAppTheme } from '@/theme/useAppTheme';
 
 import { Button } from '../Button';
-import { IconTile } from '../IconTile';
+import { Illustration } from '../illustrations/Illustration';
 import { PastelCard } from '../PastelCard';
 import { Text } from '../Text';
 import { useQuota } from './useQuota';
 
 export function NoPlanCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation('plan');
-  const { colors, pastels } = useAppTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const { isExhausted } = useQuota();
@@ -23,13 +21,13 @@ export function NoPlanCard({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const textKey = hasArchivedPlan ? 'noActivePlan' : 'empty';
   return (
     <PastelCard style={[styles.card, style]}>
-      <IconTile
-        icon="stairs-up"
-        size={64}
-        colors={{ tint: colors.surface, ink: pastels.blue.ink }}
-      />
-      <Text variant="title">{t(`${textKey}.title`)}</Text>
-      <Text color="onSurfaceVariant">{t(`${textKey}.message`)}</Text>
+      <Illustration name="plan" width={180} />
+      <Text variant="title" align="center">
+        {t(`${textKey}.title`)}
+      </Text>
+      <Text color="onSurfaceVariant" align="center">
+        {t(`${textKey}.message`)}
+      </Text>
       {!isExhausted && (
         <Button
           label={t('empty.action')}
@@ -42,6 +40,6 @@ export function NoPlanCard({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.md },
-  action: { marginTop: spacing.xs },
+  card: { alignItems: 'center', gap: spacing.md },
+  action: { alignSelf: 'stretch', marginTop: spacing.xs },
 }));

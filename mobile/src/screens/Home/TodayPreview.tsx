@@ -6,8 +6,9 @@ import { View } from 'react-native';
 import type { Plan } from '@/api/generated/schema';
 import { Button } from '@/components/Button';
 import { AgendaGroup } from '@/components/plan/AgendaGroup';
-import { ClearDayCard } from '@/components/plan/ClearDayCard';
+import { TileCard } from '@/components/plan/TileCard';
 import { useAgenda } from '@/components/plan/useAgenda';
+import { useClearDayText } from '@/components/plan/useClearDayText';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { listDueItems } from '@/domain/agenda';
@@ -22,6 +23,7 @@ export function TodayPreview({ plan, today }: { plan: Plan; today: CalendarDate 
   const styles = useStyles();
   const navigation = useNavigation();
   const { agenda, setDone } = useAgenda(plan, today);
+  const clearDay = useClearDayText(agenda, today);
   const items = listDueItems(agenda);
   const hiddenCount = items.length - MAX_ROW_COUNT;
   return (
@@ -39,7 +41,7 @@ export function TodayPreview({ plan, today }: { plan: Plan; today: CalendarDate 
       {items.length > 0 ? (
         <AgendaGroup items={items.slice(0, MAX_ROW_COUNT)} today={today} onSetDone={setDone} />
       ) : (
-        <ClearDayCard agenda={agenda} today={today} />
+        <TileCard icon="check-all" title={clearDay.title} description={clearDay.message} />
       )}
       {hiddenCount > 0 && (
         <Text variant="secondary" align="center" style={styles.hiddenCount}>

@@ -4,14 +4,16 @@ import { View } from 'react-native';
 
 import type { Plan } from '@/api/generated/schema';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Illustration } from '@/components/illustrations/Illustration';
 import { AgendaGroup } from '@/components/plan/AgendaGroup';
-import { ClearDayCard } from '@/components/plan/ClearDayCard';
 import { useAgenda } from '@/components/plan/useAgenda';
+import { useClearDayText } from '@/components/plan/useClearDayText';
 import type { SetDone } from '@/components/plan/useSetDone';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import type { AgendaItem } from '@/domain/agenda';
-import { addCalendarDays, type CalendarDate, formatShortDate } from '@/domain/calendarDate';
+import type { CalendarDate } from '@/domain/calendarDate';
 import { computePercentDone } from '@/domain/progress';
 import type { ColorName } from '@/theme/colors';
 
@@ -61,7 +63,7 @@ export function DayAgenda({ plan, today }: { plan: Plan; today: CalendarDate }):
   const { agenda, setDone } = useAgenda(plan, today);
   const { overdueItems, todayItems, nextItems, doneCount, totalCount } = agenda;
   const isClear = doneCount === totalCount;
-  const nextDate = nextItems[0]?.dueDate;
+  const clearDayText = useClearDayText(agenda, today);
   const sectionProps = { today, onSetDone: setDone };
   return (
     <>
@@ -84,18 +86,14 @@ export function DayAgenda({ plan, today }: { plan: Plan; today: CalendarDate }):
         {...sectionProps}
       />
       <AgendaSection title={t('dueToday')} items={todayItems} {...sectionProps} />
-      {isClear && <ClearDayCard agenda={agenda} today={today} />}
-      {isClear && nextDate && (
-        <AgendaSection
-          title={
-            nextDate === addCalendarDays(today, 1)
-              ? t('tomorrow')
-              : t('next', { date: formatShortDate(nextDate, today) })
-          }
-          items={nextItems}
-          {...sectionProps}
+      {isClear && (
+        <EmptyState
+          {...clearDayText}
+          illustration={<Illustration name={nextItems.length > 0 ? 'rest' : 'finished'} />}
+          style={nextItems.length > 0 && styles.clearDay}
         />
       )}
+      {isClear && <AgendaSection title={t('next')} items={nextItems} {...sectionProps} />}
     </>
   );
 }

@@ -14,6 +14,7 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.primaryContainer,
   },
   progressBar: { flexGrow: 1, minWidth: 96 },
+  clearDay: { flexGrow: 0, paddingVertical: spacing.sm },
   section: { gap: spacing.sm, marginTop: spacing.xs },
   heading: { paddingLeft: spacing.xs },
 }));

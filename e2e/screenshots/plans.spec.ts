@@ -1,0 +1,215 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import {
+  createDraft,
+  createUser,
+  generatePlan,
+  getDate,
+  runServerCode,
+  type TestUser,
+} from '../support/api';
+import { openTab, setOnline, signIn } from '../support/app';
+import { chooseDate, failNextGeneration, pressButton } from '../support/assessment';
+import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
+
+const ANSWERS = {
+  needs: ['housing', 'employment', 'health', 'legal', 'financial'],
+  supervisionType: 'post_release',
+  hasHousing: 'no',
+  takesMedication: 'yes',
+};
+const FUTURE_SEPARATION = {
+  transitionType: 'military',
+  isVeteran: true,
+  releaseStatus: 'pre_release',
+  releaseDate: getDate(200),
+  county: 'Cumberland',
+};
+
+/** Generates a plan with two steps done and one overdue. */
+async function generatePlanInProgress(user: TestUser, answers: object = {}, label = '') {
+  const plan = await generatePlan(user, { ...ANSWERS, ...answers }, label);
+  const [, second, third, fourth] = plan.steps;
+  await user.api.patch(`/steps/${second.id}`, { data: { done: true } });
+  await user.api.patch(`/steps/${third.id}`, { data: { done: true } });
+  await user.api.patch(`/steps/${fourth.id}`, { data: { dueDate: getDate(-2) } });
+  return plan;
+}
+
+async function generateFailedPlan(user: TestUser) {
+  await failNextGeneration(user);
+  await user.api.post('/plans/generate', { data: { assessmentId: await createDraft(user) } });
+}
+
+async function capture(page: Page, text: string | RegExp, name: string) {
+  const element = page.getByText(text).filter({ visible: true }).first();
+  await element.scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+async function openStep(page: Page, title: string) {
+  await pressButton(page, /^Open plan/);
+  await page.getByRole('button', { name: `Open step, ${title}` }).click();
+}
+
+test('no plan', async ({ page }) => {
+  await signIn(page, await createUser());
+  await capture(page, 'No plan yet', 'home-empty');
+  await openTab(page, 'Today');
+  await capture(page, 'No plan yet', 'today-empty');
+  await openTab(page, 'Plans');
+  await capture(page, 'No plan yet', 'plans-empty');
+});
+
+test('loading and error', async ({ page }) => {
+  const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
+  await page.route(`${API_URL}/plans`, (route) => failure.then(() => route.abort()));
+  await signIn(page, await createUser());
+  await capture(page, '5 of 5 left', 'home-loading');
+  failRequests();
+  await capture(page, "Can't connect", 'home-error');
+  await openTab(page, 'Plans');
+  await capture(page, "Can't connect", 'plans-error');
+});
+
+test('Home and Today', async ({ page }) => {
+  const user = await createUser();
+  await generatePlanInProgress(user);
+  await signIn(page, user);
+  await capture(page, 'Active plan', 'home');
+  await openTab(page, 'Today');
+  await page.getByRole('checkbox').first().click();
+  await capture(page, /^\d+ of \d+ done$/, 'today');
+  await setOnline(page, false);
+  await page.getByRole('checkbox').nth(2).click();
+  await capture(page, /^\d+ of \d+ done$/, 'today-offline');
+});
+
+test('Plan Detail', async ({ page }) => {
+  const user = await createUser();
+  const plan = await generatePlanInProgress(user);
+  await signIn(page, user);
+  await pressButton(page, /^Open plan/);
+  await capture(page, 'Release date', 'plan');
+  await pressButton(page, /^Change the release date/);
+  await capture(page, 'Move the dates', 'plan-reschedule');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Go to First 30 days');
+  await captureScreen(page, 'plan-steps');
+  await pressButton(page, 'Add a step');
+  await pressButton(page, 'Add step');
+  await capture(page, 'Give the step a name', 'plan-add-step');
+  await setOnline(page, false);
+  await capture(page, 'needs a connection', 'plan-add-step-offline');
+  await pressButton(page, 'Close');
+  await capture(page, 'Export', 'plan-offline');
+  await setOnline(page, true);
+  await user.api.delete(`/plans/${plan.id}`);
+  await capture(page, 'This plan is gone', 'plan-deleted');
+});
+
+test('Step Detail', async ({ page }) => {
+  const user = await createUser();
+  const plan = await generatePlan(user, ANSWERS);
+  const step = plan.steps.find(({ isDeadline }: { isDeadline: boolean }) => isDeadline);
+  const resourceIds = plan.resources.slice(0, 2).map(({ id }: { id: string }) => id);
+  await user.api.patch(`/steps/${step.id}`, { data: { resourceIds } });
+  await page.route(`${API_URL}/plans/${plan.id}`, async (route) => {
+    const response = await route.fetch();
+    if (response.status() !== 200) return route.fulfill({ response });
+    const json = await response.json();
+    json.resources[1].active = false;
+    return route.fulfill({ response, json });
+  });
+  await signIn(page, user);
+  await openStep(page, step.title);
+  await capture(page, 'Legal help and ID', 'step');
+  await capture(page, 'Find more help', 'step-resources');
+  await page.getByLabel('Notes').fill('Front desk said to come at 9. Bring both papers.');
+  await capture(page, 'Remove this step', 'step-notes');
+  await pressButton(page, 'Remove this step');
+  await capture(page, 'gone for good', 'step-remove');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Add a task');
+  await capture(page, 'What needs to be done', 'step-add-task');
+  await pressButton(page, 'Close');
+  await chooseDate(page, getDate(9), /^Due date/);
+  await capture(page, 'The real deadline does not move', 'step-deadline');
+  await pressButton(page, 'Keep the date');
+  await user.api.delete(`/steps/${step.id}`);
+  await capture(page, 'This step is gone', 'step-deleted');
+});
+
+test('before separation, and milestones', async ({ page }) => {
+  const user = await createUser({ role: 'veteran' });
+  const plan = await generatePlan(user, FUTURE_SEPARATION);
+  for (const { id, phase } of plan.steps.slice(0, -1)) {
+    if (phase === 'h72')
+      await user.api.patch(`/steps/${id}`, { data: { done: id !== plan.steps[0].id } });
+  }
+  await user.api.patch(`/steps/${plan.steps[0].id}`, { data: { dueDate: getDate(60) } });
+  await signIn(page, user);
+  await capture(page, 'Nothing due today', 'home-clear');
+  await openTab(page, 'Today');
+  await capture(page, 'Up next', 'today-clear');
+  await openTab(page, 'Home');
+  await pressButton(page, /^Open plan/);
+  await capture(page, 'Separation date', 'plan-military');
+
+  const checkbox = page.getByRole('checkbox', { name: plan.steps[0].title });
+  await checkbox.click();
+  await capture(page, /: all done$/, 'milestone-phase');
+  for (const { id } of plan.steps) await user.api.patch(`/steps/${id}`, { data: { done: true } });
+  await expect(page.getByRole('progressbar')).toHaveText('100%');
+  await checkbox.click({ clickCount: 2, delay: 100 });
+  await capture(page, 'The whole plan is done', 'milestone-plan');
+  await pressButton(page, 'Back');
+  await capture(page, 'Every step is done', 'home-finished');
+});
+
+test('Plans of a case manager', async ({ page }) => {
+  const user = await createUser({ role: 'professional', county: 'Durham' });
+  const client = { subjectType: 'client' };
+  const archivedPlan = await generatePlan(user, { ...client, county: 'Tyrrell' }, 'R.S.');
+  await user.api.patch(`/plans/${archivedPlan.id}`, { data: { status: 'archived' } });
+  await generatePlan(user, { ...client, ...FUTURE_SEPARATION }, 'M.T.');
+  await generatePlanInProgress(user, { ...client, county: 'Durham' }, 'J.D.');
+  await signIn(page, user);
+  await openTab(page, 'Today');
+  await pressButton(page, /^Switch plan/);
+  await capture(page, 'plan you pick', 'today-switcher');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Plans');
+  await capture(page, 'For J.D.', 'plans');
+  await pressButton(page, /^Options for .*M\.T\./);
+  await capture(page, 'Rename', 'plans-menu');
+  await pressButton(page, 'Rename');
+  await capture(page, 'Plan name', 'plans-rename');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Options for .*M\.T\./);
+  await pressButton(page, 'Delete');
+  await capture(page, 'gone for good', 'plans-delete');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /^Show archived/);
+  await capture(page, 'For R.S.', 'plans-archived');
+  await pressButton(page, /^Open plan.*R\.S\./);
+  await capture(page, 'This plan is archived', 'plan-archived');
+});
+
+test('unfinished work and the limit', async ({ page }) => {
+  const user = await createUser();
+  await generateFailedPlan(user);
+  await createDraft(user, { subjectType: 'loved_one' }, 'A.B.');
+  await signIn(page, user);
+  await capture(page, "We couldn't make this plan", 'home-failed');
+  await openTab(page, 'Plans');
+  await capture(page, 'Not finished yet', 'plans-unfinished');
+  await runServerCode(`
+from tests.factories import GenerationLogFactory
+GenerationLogFactory.create_batch(5, user=User.objects.get(pk="${user.id}"))`);
+  await page.reload();
+  await capture(page, 'Limit reached', 'home-limit');
+  await openTab(page, 'Plans');
+  await capture(page, 'Limit reached', 'plans-limit');
+});
