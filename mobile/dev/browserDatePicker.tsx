@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import type { CalendarProps, DatePicker } from '@/device/datePicker';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-function DateInput({
+function PickerInput({
+  type,
   label,
   value,
   minimumDate,
   maximumDate,
   onChange,
-}: CalendarProps): ReactElement {
+}: CalendarProps & { type: 'date' | 'time' }): ReactElement {
   const { colors, dark, radii, spacing, typography } = useAppTheme();
   return (
     <input
-      type="date"
+      type={type}
       required
       aria-label={label}
       defaultValue={value}
@@ -34,4 +35,8 @@ function DateInput({
   );
 }
 
-export const browserDatePicker: DatePicker = { kind: 'inline', Calendar: DateInput };
+export const browserDatePicker: DatePicker = {
+  kind: 'inline',
+  Calendar: (props) => <PickerInput type="date" {...props} />,
+  Clock: (props) => <PickerInput type="time" {...props} />,
+};

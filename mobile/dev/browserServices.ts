@@ -4,10 +4,13 @@ import type { DeviceServices } from '@/device/services';
 
 import { browserDatePicker } from './browserDatePicker';
 import { browserFiles } from './browserFiles';
+import { browserFileStore } from './browserFileStore';
 import { browserLocation } from './browserLocation';
 import { BrowserMapView } from './BrowserMapView';
 import { browserNetwork } from './browserNetwork';
+import { browserNotifications } from './browserNotifications';
 import { browserPdf } from './browserPdf';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserStore } from './browserStore';
 
 declare global {
@@ -26,6 +29,7 @@ export function createBrowserServices(): DeviceServices {
     crypto: nativeCrypto,
     datePicker: browserDatePicker,
     files: browserFiles,
+    fileStore: browserFileStore,
     haptics: { playSelection: doNothing, playSuccess: doNothing },
     keyValueStore: createBrowserStore('storage/'),
     links: {
@@ -35,7 +39,9 @@ export function createBrowserServices(): DeviceServices {
     location: browserLocation,
     MapView: BrowserMapView,
     network: browserNetwork,
+    notifications: browserNotifications,
     pdf: browserPdf,
+    photoPicker: browserPhotoPicker,
     secureStore: createBrowserStore('secure/'),
     server: {
       url: window.previewApiUrl ?? `http://${window.location.hostname}:8000`,

@@ -6,6 +6,8 @@ import { createFakeFiles, createFakePdf } from './fakes/files';
 import { createFakeLocation } from './fakes/location';
 import { createFakeMapView } from './fakes/mapView';
 import { createFakeNetwork } from './fakes/network';
+import { createFakeNotifications } from './fakes/notifications';
+import { createFakePhotoPicker } from './fakes/photoPicker';
 import { createFakeServer } from './fakes/server';
 import { createFakeStore, fakeCrypto } from './fakes/storage';
 import { buildProfile } from './profile';
@@ -27,13 +29,16 @@ export function createFakeServices(profileOverrides: Partial<Profile> = {}) {
     crypto: fakeCrypto,
     datePicker: fakeDatePicker,
     files: createFakeFiles(),
+    fileStore: createFakeStore(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     keyValueStore: createFakeStore(),
     links: { openUrl: jest.fn(async () => true), openSettings: jest.fn(async () => undefined) },
     location: createFakeLocation(),
     MapView: createFakeMapView(),
     network,
+    notifications: createFakeNotifications(),
     pdf: createFakePdf(),
+    photoPicker: createFakePhotoPicker(),
     secureStore: createFakeStore(),
     server,
     splashScreen: { preventAutoHide: jest.fn(), hide: jest.fn() },

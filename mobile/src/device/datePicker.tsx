@@ -3,6 +3,7 @@ import type { ComponentProps, ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { type CalendarDate, parseCalendarDate, toCalendarDate } from '@/domain/calendarDate';
+import { type TimeOfDay, toInstant, toTimeOfDay } from '@/domain/timeOfDay';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 export interface DatePickerOptions {
@@ -16,10 +17,23 @@ export interface CalendarProps extends DatePickerOptions {
   label: string;
 }
 
-/** Android presents its own dialog. iOS supplies a calendar for the app to present. */
+export interface TimePickerOptions {
+  value: TimeOfDay;
+  onChange: (time: TimeOfDay) => void;
+}
+
+export interface ClockProps extends TimePickerOptions {
+  label: string;
+}
+
+/** Android presents its own dialogs. iOS supplies a calendar and a clock for the app to present. */
 export type DatePicker =
-  | { kind: 'dialog'; openDialog(options: DatePickerOptions): void }
-  | { kind: 'inline'; Calendar: ComponentType<CalendarProps> };
+  | {
+      kind: 'dialog';
+      openDialog(options: DatePickerOptions): void;
+      openTimeDialog(options: TimePickerOptions): void;
+    }
+  | { kind: 'inline'; Calendar: ComponentType<CalendarProps>; Clock: ComponentType<ClockProps> };
 
 type NativeOptions = Pick<
   ComponentProps<typeof DateTimePicker>,
@@ -34,6 +48,24 @@ function toNativeOptions(options: DatePickerOptions): NativeOptions {
     maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,
     onValueChange: (_event, date) => onChange(toCalendarDate(date)),
   };
+}
+
+function toNativeTimeOptions({ value, onChange }: TimePickerOptions): NativeOptions {
+  return { value: toInstant(value), onValueChange: (_event, date) => onChange(toTimeOfDay(date)) };
+}
+
+function InlineClock({ label, ...options }: ClockProps): ReactElement {
+  const { dark } = useAppTheme();
+  return (
+    <DateTimePicker
+      mode="time"
+      display="spinner"
+      accessibilityLabel={label}
+      themeVariant={dark ? 'dark' : 'light'}
+      style={{ alignSelf: 'center' }}
+      {...toNativeTimeOptions(options)}
+    />
+  );
 }
 
 function InlineCalendar({ label, ...options }: CalendarProps): ReactElement {
@@ -57,5 +89,7 @@ export const nativeDatePicker: DatePicker =
         kind: 'dialog',
         openDialog: (options) =>
           DateTimePickerAndroid.open({ mode: 'date', ...toNativeOptions(options) }),
+        openTimeDialog: (options) =>
+          DateTimePickerAndroid.open({ mode: 'time', ...toNativeTimeOptions(options) }),
       }
-    : { kind: 'inline', Calendar: InlineCalendar };
+    : { kind: 'inline', Calendar: InlineCalendar, Clock: InlineClock };

@@ -2,13 +2,16 @@ import { type Clipboard, nativeClipboard } from './clipboard';
 import { type CryptoService, nativeCrypto } from './crypto';
 import { type DatePicker, nativeDatePicker } from './datePicker';
 import { type Files, nativeFiles } from './files';
+import { type FileStore, nativeFileStore } from './fileStore';
 import { type Haptics, nativeHaptics } from './haptics';
 import { type KeyValueStore, nativeKeyValueStore } from './keyValueStore';
 import { type Links, nativeLinks } from './links';
 import { type LocationService, nativeLocation } from './location';
 import { type MapView, NativeMapView } from './mapView';
 import { nativeNetwork, type Network } from './network';
+import { type Notifications, nativeNotifications } from './notifications';
 import { nativePdf, type Pdf } from './pdf';
+import { type PhotoPicker, nativePhotoPicker } from './photoPicker';
 import { nativeSecureStore, type SecureStore } from './secureStore';
 import { createNativeServer, type Server } from './server';
 import { nativeSplashScreen, type SplashScreen } from './splashScreen';
@@ -19,13 +22,16 @@ export interface DeviceServices {
   crypto: CryptoService;
   datePicker: DatePicker;
   files: Files;
+  fileStore: FileStore;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   links: Links;
   location: LocationService;
   MapView: MapView;
   network: Network;
+  notifications: Notifications;
   pdf: Pdf;
+  photoPicker: PhotoPicker;
   secureStore: SecureStore;
   server: Server;
   splashScreen: SplashScreen;
@@ -37,13 +43,16 @@ export function createDeviceServices(): DeviceServices {
     crypto: nativeCrypto,
     datePicker: nativeDatePicker,
     files: nativeFiles,
+    fileStore: nativeFileStore,
     haptics: nativeHaptics,
     keyValueStore: nativeKeyValueStore,
     links: nativeLinks,
     location: nativeLocation,
     MapView: NativeMapView,
     network: nativeNetwork,
+    notifications: nativeNotifications,
     pdf: nativePdf,
+    photoPicker: nativePhotoPicker,
     secureStore: nativeSecureStore,
     server: createNativeServer(),
     splashScreen: nativeSplashScreen,

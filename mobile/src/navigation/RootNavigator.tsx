@@ -3,9 +3,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
 import { useConnectivityEvents } from '@/api/connectivity';
+import { PhotoSync } from '@/api/photos/PhotoSync';
 import { AccountContext, useSessionState } from '@/auth/SessionContext';
 import { MilestoneProvider } from '@/components/plan/MilestoneProvider';
 import { useDevice } from '@/device/DeviceContext';
+import { ReminderScheduler } from '@/reminders/ReminderScheduler';
 import { DraftEffects } from '@/screens/Assessment/DraftEffects';
 import { SyncRunner } from '@/sync/SyncRunner';
 import { useNavigationTheme } from '@/theme/navigationTheme';
@@ -33,26 +35,30 @@ export function RootNavigator(): ReactNode {
 
   // The key discards the navigation state whenever the account changes.
   return (
-    <NavigationContainer key={session.status} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      {'account' in session ? (
-        <AccountContext value={session.account}>
-          <QueryClientProvider client={session.account.queryClient}>
-            {session.status === 'deleting' ? (
-              <DeletionNavigator />
-            ) : (
-              <>
-                <SyncRunner />
-                <MilestoneProvider>
-                  <SignedInNavigator />
-                </MilestoneProvider>
-                <DraftEffects />
-              </>
-            )}
-          </QueryClientProvider>
-        </AccountContext>
-      ) : (
-        <SignedOutNavigator />
-      )}
-    </NavigationContainer>
+    <>
+      <ReminderScheduler account={session.status === 'signedIn' ? session.account : null} />
+      <NavigationContainer key={session.status} theme={theme} documentTitle={DOCUMENT_TITLE}>
+        {'account' in session ? (
+          <AccountContext value={session.account}>
+            <QueryClientProvider client={session.account.queryClient}>
+              {session.status === 'deleting' ? (
+                <DeletionNavigator />
+              ) : (
+                <>
+                  <SyncRunner />
+                  <PhotoSync />
+                  <MilestoneProvider>
+                    <SignedInNavigator />
+                  </MilestoneProvider>
+                  <DraftEffects />
+                </>
+              )}
+            </QueryClientProvider>
+          </AccountContext>
+        ) : (
+          <SignedOutNavigator />
+        )}
+      </NavigationContainer>
+    </>
   );
 }

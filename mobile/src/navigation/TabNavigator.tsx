@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useOpenTodayOnPress } from '@/reminders/useOpenTodayOnPress';
 import { DirectoryScreen } from '@/screens/Directory/DirectoryScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { PlansScreen } from '@/screens/Plans/PlansScreen';
@@ -13,6 +14,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useOpenTodayOnPress();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

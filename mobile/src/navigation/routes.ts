@@ -20,7 +20,7 @@ export type StackParams = {
   Generating: { assessmentId: string };
   PlanDetail: { planId: string };
   StepDetail: { planId: string; stepId: string };
-  Photo: { planId: string; stepId: string; attachmentId: string };
+  Photo: { stepId: string; attachmentId: string };
   ResourceDetail: { resourceId: string };
   Export: { planId: string; shouldShare?: boolean };
   Help: undefined;

@@ -1,10 +1,21 @@
-import type { Cipher, CryptoService } from '@/device/crypto';
+import type { CryptoService } from '@/device/crypto';
+import type { FileStore } from '@/device/fileStore';
 import type { KeyValueStore } from '@/device/keyValueStore';
 import type { SecureStore } from '@/device/secureStore';
 
+/** Encrypted binary values. */
+export interface ByteStorage {
+  /** Resolves to undefined for an absent value, and rejects for an unreadable one. */
+  read(name: string): Promise<Uint8Array | undefined>;
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  remove(name: string): Promise<void>;
+  listNames(namePrefix: string): Promise<string[]>;
+}
+
 /** One account's JSON values, encrypted. Names are not encrypted, so they hold no user content. */
 export interface AccountStorage {
-  cipher: Cipher;
+  /** For large values, such as photos. */
+  files: ByteStorage;
   /** Resolves to undefined for an absent value, and rejects for an unreadable or invalid one. */
   read<Value>(name: string, schema: { parse(data: unknown): Value }): Promise<Value | undefined>;
   write(name: string, value: unknown): Promise<void>;
@@ -16,6 +27,7 @@ export interface AccountStorage {
 
 interface StorageServices {
   crypto: CryptoService;
+  fileStore: FileStore;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
 }
@@ -23,13 +35,17 @@ interface StorageServices {
 const getKeyName = (userId: string) => `key.${userId}`;
 const getPrefix = (userId: string) => `account/${userId}/`;
 
-async function eraseAccount({ keyValueStore, secureStore }: StorageServices, userId: string) {
-  const keys = (await keyValueStore.getAllKeys()).filter((key) =>
-    key.startsWith(getPrefix(userId)),
-  );
+async function listKeys(store: KeyValueStore, prefix: string): Promise<string[]> {
+  return (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+async function eraseAccount(services: StorageServices, userId: string) {
+  const eraseValues = async (store: KeyValueStore) =>
+    Promise.all((await listKeys(store, getPrefix(userId))).map((key) => store.removeItem(key)));
   await Promise.all([
-    secureStore.removeItem(getKeyName(userId)),
-    ...keys.map((key) => keyValueStore.removeItem(key)),
+    services.secureStore.removeItem(getKeyName(userId)),
+    eraseValues(services.keyValueStore),
+    eraseValues(services.fileStore),
   ]);
 }
 
@@ -58,7 +74,6 @@ async function buildStorage(
   userId: string,
   encodedKey: string,
 ): Promise<AccountStorage> {
-  const { keyValueStore } = services;
   const cipher = await services.crypto.createCipher(encodedKey);
   const prefix = getPrefix(userId);
   const lastOperations = new Map<string, Promise<unknown>>();
@@ -67,30 +82,39 @@ async function buildStorage(
   /** Encryption is asynchronous, so unserialized writes to one name could complete out of order. */
   function runInOrder<Result>(name: string, operation: () => Promise<Result>): Promise<Result> {
     const result = (lastOperations.get(name) ?? Promise.resolve()).then(operation);
-    lastOperations.set(name, Promise.allSettled([result]));
+    // The result is discarded here, so that the map retains no decrypted value.
+    lastOperations.set(
+      name,
+      Promise.allSettled([result]).then(() => undefined),
+    );
     return result;
   }
 
-  return {
-    cipher,
-    read: (name, schema) =>
+  const createByteStorage = (store: KeyValueStore): ByteStorage => ({
+    read: (name) =>
       runInOrder(name, async () => {
-        const ciphertext = await keyValueStore.getItem(prefix + name);
-        if (ciphertext === null) return undefined;
-        const json = new TextDecoder().decode(await cipher.decrypt(ciphertext));
-        return schema.parse(JSON.parse(json));
+        const ciphertext = await store.getItem(prefix + name);
+        return ciphertext === null ? undefined : cipher.decrypt(ciphertext);
       }),
-    write: (name, value) =>
+    write: (name, bytes) =>
       runInOrder(name, async () => {
-        if (isErased) return;
-        const plaintext = new TextEncoder().encode(JSON.stringify(value));
-        await keyValueStore.setItem(prefix + name, await cipher.encrypt(plaintext));
+        if (!isErased) await store.setItem(prefix + name, await cipher.encrypt(bytes));
       }),
-    remove: (name) => runInOrder(name, () => keyValueStore.removeItem(prefix + name)),
+    remove: (name) => runInOrder(name, () => store.removeItem(prefix + name)),
     listNames: async (namePrefix) =>
-      (await keyValueStore.getAllKeys())
-        .filter((key) => key.startsWith(prefix + namePrefix))
-        .map((key) => key.slice(prefix.length)),
+      (await listKeys(store, prefix + namePrefix)).map((key) => key.slice(prefix.length)),
+  });
+  const values = createByteStorage(services.keyValueStore);
+
+  return {
+    files: createByteStorage(services.fileStore),
+    async read(name, schema) {
+      const bytes = await values.read(name);
+      return bytes && schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+    },
+    write: (name, value) => values.write(name, new TextEncoder().encode(JSON.stringify(value))),
+    remove: values.remove,
+    listNames: values.listNames,
     async erase() {
       isErased = true;
       await Promise.all(lastOperations.values());

@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
 
-/** Serves as both the key-value store and the secure store. */
+/** Serves as the key-value store, the file store and the secure store. */
 export function createFakeStore() {
   const items = new Map<string, string>();
   return {

@@ -1,0 +1,38 @@
+import type { Plan } from '@/api/generated/schema';
+
+import { listOpenItems } from './agenda';
+import { addCalendarDays } from './calendarDate';
+import { type TimeOfDay, toInstant } from './timeOfDay';
+
+/** iOS discards an app's pending notifications beyond this count. */
+export const MAX_REMINDER_COUNT = 64;
+
+export interface Reminder {
+  timeMs: number;
+  /** The open items that Today will list, overdue ones included. */
+  itemCount: number;
+  precedesDeadline: boolean;
+}
+
+/**
+ * Returns, in order, one reminder after `now` for each day that has an open item due or that
+ * precedes an open deadline. Past the limit, deadline reminders and the earliest others are kept.
+ */
+export function buildReminders(plan: Pick<Plan, 'steps'>, time: TimeOfDay, now: Date): Reminder[] {
+  const dueDates = listOpenItems(plan).map(({ dueDate }) => dueDate);
+  const datesBeforeDeadlines = plan.steps
+    .filter(({ isDeadline, done }) => isDeadline && !done)
+    .map(({ dueDate }) => addCalendarDays(dueDate, -1));
+  const datesByPriority = new Set([...datesBeforeDeadlines.sort(), ...dueDates.sort()]);
+
+  return [...datesByPriority]
+    .map((date) => ({ date, timeMs: toInstant(time, date).getTime() }))
+    .filter(({ timeMs }) => timeMs > now.getTime())
+    .slice(0, MAX_REMINDER_COUNT)
+    .map(({ date, timeMs }) => ({
+      timeMs,
+      itemCount: dueDates.filter((dueDate) => dueDate <= date).length,
+      precedesDeadline: datesBeforeDeadlines.includes(date),
+    }))
+    .sort((first, second) => first.timeMs - second.timeMs);
+}
