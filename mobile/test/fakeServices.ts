@@ -23,6 +23,7 @@ export function createFakeServices(profileOverrides: Partial<Profile> = {}) {
   server.handle('PUT /profile', ({ body }) => Object.assign(profile, body));
   server.handle('GET /plans', () => []);
   server.handle('GET /drafts', () => []);
+  server.handle('GET /steps/:id/attachments', () => []);
 
   return {
     clipboard: { copyText: jest.fn(async () => true) },

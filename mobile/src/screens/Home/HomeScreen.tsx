@@ -5,6 +5,7 @@ import { useActivePlan } from '@/api/plans/useActivePlan';
 import { HelpButton } from '@/components/HelpButton';
 import { NoPlanCard } from '@/components/plan/NoPlanCard';
 import { QueryPlaceholder } from '@/components/plan/QueryPlaceholder';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { Screen } from '@/components/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
       {plan === null && <NoPlanCard />}
       {plan && <ActivePlanCard plan={plan} today={today} />}
       {plan && <TodayPreview key={plan.id} plan={plan} today={today} />}
+      {plan && <ReminderOffer />}
       <UnfinishedWork />
       <ShortcutTiles />
     </Screen>

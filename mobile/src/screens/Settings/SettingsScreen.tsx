@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useProfile } from '@/api/profile/useProfile';
 import { HelpButton } from '@/components/HelpButton';
 import { InfoRow } from '@/components/InfoList';
+import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactNode {
         <ProfileSettings profile={profile} />
       </Section>
       <Section title={t('sections.phone')}>
+        <ReminderSettings />
         <LocationSetting />
       </Section>
       <Section title={t('sections.account')}>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnsentPhotoCount } from '@/api/photos/useUnsentPhotoCount';
 import { useSessionManager } from '@/auth/SessionContext';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { InfoRow } from '@/components/InfoList';
@@ -9,7 +10,7 @@ import { usePendingEditCount } from '@/sync/usePendingEditCount';
 export function SignOutSetting(): ReactElement {
   const { t } = useTranslation('settings');
   const sessionManager = useSessionManager();
-  const pendingEditCount = usePendingEditCount();
+  const pendingEditCount = usePendingEditCount() + useUnsentPhotoCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = () => void sessionManager.signOut();
   // The queue may empty while the dialog is open.

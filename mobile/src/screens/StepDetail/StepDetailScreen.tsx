@@ -5,6 +5,7 @@ import type { ScrollViewInstance } from 'react-native';
 import { useDeleteStep } from '@/api/plans/useDeleteStep';
 import { usePlan } from '@/api/plans/usePlan';
 import { EmptyState } from '@/components/EmptyState';
+import { StepPhotos } from '@/components/photos/StepPhotos';
 import { MissingPlanScreen } from '@/components/plan/MissingPlanScreen';
 import { Screen } from '@/components/Screen';
 import { useToast } from '@/components/Toast';
@@ -77,6 +78,7 @@ export function StepDetailScreen({
       <DueDateField step={step} />
       <TaskSection plan={plan} step={step} today={today} />
       <ResourceSection plan={plan} step={step} />
+      <StepPhotos stepId={step.id} />
       <NotesField step={step} scrollRef={scrollRef} />
       <SourceSection step={step} />
       <RemoveStepButton
