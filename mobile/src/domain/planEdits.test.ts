@@ -46,7 +46,8 @@ describe('the cases shared with the server', () => {
   test.each(cases.edits)('on the fake server, $name', (testCase) => {
     const edits = testCase.edits.map(createEdit);
     for (const order of testCase.dependsOnDeliveryOrder ? [edits] : listPermutations(edits)) {
-      const database = createPlanDatabase([plan]);
+      let serverTimeMs = Date.now();
+      const database = createPlanDatabase([plan], () => serverTimeMs++);
       for (const edit of [...order, order[0]!]) {
         const rowId = edit.type === 'task' ? edit.taskId : step.id;
         database.editRow(rowId, { ...edit.changes, editedAt: formatEditTime(edit) });

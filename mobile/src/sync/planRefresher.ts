@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
+import { ApiError } from '@/api/errors';
 import type { PlanListItem, Profile } from '@/api/generated/schema';
 import type { PlanCache } from '@/api/plans/planCache';
 import { createPlanListQuery, createPlanQuery, type TaggedPlan } from '@/api/plans/planQueries';
@@ -33,6 +34,11 @@ const POLL_INTERVAL_MS = 1000;
 const POLL_INTERVAL_WITH_SOCKET_MS = 5000;
 
 const isFinished = ({ status }: PlanListItem) => status === 'ready' || status === 'archived';
+
+/** A 500 may concern one plan. Any other failure would repeat for the rest. */
+function ignoreServerError(error: unknown): void {
+  if (!(error instanceof ApiError && error.status === 500)) throw error;
+}
 
 /** Keeps a current copy of every plan on the phone, using the list to tell which ones changed. */
 export class PlanRefresher {
@@ -124,7 +130,7 @@ export class PlanRefresher {
     return !plan || replaceEqualDeep(item, toListItem(plan)) !== item;
   }
 
-  /** Fetches one plan at a time, and stops at the first failure until the next list arrives. */
+  /** Fetches one plan at a time, and after a failure waits for the next list. */
   private async prefetchOutdatedPlans(): Promise<void> {
     const { api, queryClient, planCache } = this.options;
     const items = planCache.getList() ?? [];
@@ -136,7 +142,9 @@ export class PlanRefresher {
       const item = planCache.getList()?.find((currentItem) => currentItem.id === id);
       if (!this.unsubscribe) return;
       if (item && this.isOutdated(item)) {
-        await queryClient.query({ ...createPlanQuery(api, id), staleTime: 0, retry: false });
+        await queryClient
+          .query({ ...createPlanQuery(api, id), staleTime: 0, retry: false })
+          .catch(ignoreServerError);
       }
     }
   }
