@@ -28,7 +28,8 @@ def _select_active_plan(*, new_plan: Plan) -> Plan:
     """A plan for someone else does not displace the user's own, whose tasks Today shows."""
     user = new_plan.user
     ready_plans = user.plans.filter(status=PlanStatus.READY).order_by("-created_at")
-    active_plan = ready_plans.filter(pk__in=[user.active_plan_id]).first() or ready_plans.first()
+    chosen_plan = user.active_plan_id and ready_plans.filter(pk=user.active_plan_id).first()
+    active_plan = chosen_plan or ready_plans.first()
     if active_plan and _is_own_plan(active_plan) and not _is_own_plan(new_plan):
         return active_plan
     return new_plan
