@@ -51,11 +51,7 @@ export function PickerRow({
         <Text color={value ? 'onSurface' : 'onSurfaceVariant'} style={styles.value}>
           {displayedText}
         </Text>
-        {!disabled && (
-          <Text variant="label" color="primary">
-            {t(value ? 'actions.change' : 'actions.choose')}
-          </Text>
-        )}
+        {!disabled && <Icon name="chevron-down" color={colors.primary} />}
       </ScalePressable>
     </Field>
   );

@@ -53,7 +53,8 @@ export function HelpLineCard({ line }: { line: HelpLine }): ReactElement {
           variant={isEmergency ? 'danger' : 'tonal'}
           icon="phone"
           label={t('call', { phone })}
-          aria-label={t('callLabel', { phone: getSpokenPhone(phone), name })}
+          aria-label={t('callLabel', { phone, name })}
+ accessibilityHint={getSpokenPhone(phone)}
           onPress={() => links.call(phone)}
           style={styles.button}
         />
@@ -62,7 +63,8 @@ export function HelpLineCard({ line }: { line: HelpLine }): ReactElement {
             variant="tonal"
             icon="message-text"
             label={t('text', { phone: textNumber })}
-            aria-label={t('textLabel', { phone: getSpokenPhone(textNumber), name })}
+            aria-label={t('textLabel', { phone: textNumber, name })}
+ accessibilityHint={getSpokenPhone(textNumber)}
             onPress={() => links.text(textNumber)}
             style={styles.button}
           />

@@ -1,0 +1,82 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { createEmail, createUser, PASSWORD, runServerCode } from '../support/api';
+import { openApp, setOnline, signIn } from '../support/app';
+import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
+
+const pressButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+test('Welcome and Role Select', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByRole('heading', { name: 'Stepwell' })).toBeVisible();
+  await captureScreen(page, 'welcome');
+
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'welcome-invalid');
+
+  await page.getByLabel('Email', { exact: true }).fill(createEmail());
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await setOnline(page, false);
+  await pressButton(page, 'Create account');
+  await expect(page.getByText("Can't connect")).toBeVisible();
+  await captureScreen(page, 'welcome-offline');
+
+  await setOnline(page, true);
+  await pressButton(page, 'Retry');
+  await page.getByRole('radio', { name: /^Myself/ }).click();
+  await captureScreen(page, 'role-select');
+});
+
+test('expired session', async ({ page }) => {
+  const user = await createUser();
+  await signIn(page, user);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await runServerCode(
+    `from accounts.models import User; User.objects.get(id="${user.id}").tokens.all().delete()`,
+  );
+  await page.reload();
+  await expect(page.getByText('You were signed out')).toBeVisible();
+  await captureScreen(page, 'welcome-expired');
+});
+
+test('first profile load', async ({ page }) => {
+  const profileRequest = Promise.withResolvers<void>();
+  await page.route(`${API_URL}/profile`, async (route) => {
+    await profileRequest.promise;
+    await route.abort();
+  });
+  await signIn(page, await createUser());
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'profile-loading');
+
+  profileRequest.resolve();
+  await expect(page.getByText("Can't connect")).toBeVisible();
+  await captureScreen(page, 'profile-error');
+});
+
+test('password reset', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Sign in' }).click();
+  await page.getByLabel('Email', { exact: true }).fill(createEmail());
+  await pressButton(page, 'Forgot your password?');
+  await captureScreen(page, 'reset-email');
+
+  await pressButton(page, 'Send code');
+  await page.getByLabel('Code', { exact: true }).fill('00000000');
+  await page.getByLabel('New password').fill(PASSWORD);
+  await pressButton(page, 'Save and sign in');
+  await expect(page.getByText('That code is wrong')).toBeVisible();
+  await pressButton(page, 'Send a new code');
+  await captureScreen(page, 'reset-code');
+});
+
+test('Get help now', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Get help now');
+  await captureScreen(page, 'help');
+
+  await page.getByRole('button', { name: /Domestic Violence/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'help-end');
+});
