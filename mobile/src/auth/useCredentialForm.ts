@@ -7,6 +7,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ApiError } from '@/api/errors';
 
@@ -49,6 +50,8 @@ export function useCredentialForm<Values extends FieldValues>(
   const [requestError, setRequestError] = useState<unknown>(null);
 
   function showError(error: unknown): void {
+    // The keyboard could cover the message.
+    Keyboard.dismiss();
     const name = findRefusedField(error);
     if (name && name in form.getValues()) {
       form.setError(name as Path<Values>, { message: t(REFUSAL_MESSAGE_KEYS[name]) });

@@ -27,18 +27,31 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const subtitleText = !!subtitle && <Text variant="secondary">{subtitle}</Text>;
+
+  if (!onBack) {
+    return (
+      <View style={styles.header}>
+        <View style={[styles.row, styles.wrappingRow]}>
+          <Text variant="headline" style={styles.largeTitle}>
+            {title}
+          </Text>
+          {right && <View style={styles.right}>{right}</View>}
+        </View>
+        {subtitleText}
+      </View>
+    );
+  }
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon={backIcon === 'back' ? 'arrow-left' : 'close'}
-          label={t(`actions.${backIcon}`)}
-          onPress={onBack}
-        />
-      )}
+    <View style={[styles.header, styles.row]}>
+      <IconButton
+        icon={backIcon === 'back' ? 'arrow-left' : 'close'}
+        label={t(`actions.${backIcon}`)}
+        onPress={onBack}
+      />
       <View style={styles.titles}>
-        {!!title && <Text variant={onBack ? 'heading' : 'headline'}>{title}</Text>}
-        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        {!!title && <Text variant="heading">{title}</Text>}
+        {subtitleText}
       </View>
       {right && <View style={styles.right}>{right}</View>}
     </View>
@@ -46,13 +59,23 @@ export function ScreenHeader({
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  header: {
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+  header: { paddingVertical: spacing.sm },
+  row: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
+    columnGap: spacing.md,
   },
+  // With large text, the controls move below the title instead of breaking it mid-word.
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.xs },
+  largeTitle: { flexGrow: 1, flexShrink: 1 },
   titles: { flex: 1 },
-  right: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '60%' },
+  right: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
 }));

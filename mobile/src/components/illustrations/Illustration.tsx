@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { FinishedScene, PlanScene, RestScene, SearchScene, StepsScene } from './scenes';
+import { FinishedScene, PlanScene, RestScene, SearchScene } from './scenes';
 
 const SCENE_WIDTH = 200;
 const SCENE_HEIGHT = 140;
@@ -12,7 +12,6 @@ const SCENES = {
   plan: PlanScene,
   rest: RestScene,
   search: SearchScene,
-  steps: StepsScene,
 };
 
 interface IllustrationProps {

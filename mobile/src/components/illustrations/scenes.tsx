@@ -5,19 +5,6 @@ import { useAppTheme } from '@/theme/useAppTheme';
 
 import { Backdrop, CheckMark, Cloud, Sprout, Staircase, Sun } from './shapes';
 
-export function StepsScene(): ReactElement {
-  const { pastels } = useAppTheme();
-  return (
-    <>
-      <Backdrop fill={pastels.blue.tint} />
-      <Sun x={140} y={38} />
-      <Cloud x={40} y={52} scale={0.9} />
-      <Staircase x={34} y={132} />
-      <Sprout x={54} y={106} />
-    </>
-  );
-}
-
 export function PlanScene(): ReactElement {
   const { colors, pastels } = useAppTheme();
   return (

@@ -71,7 +71,6 @@ export function CodeForm({ email, onSignInFailed }: CodeFormProps): ReactElement
 
   return (
     <>
-      {requestError !== null && <ErrorBanner error={requestError} onRetry={submitForm} />}
       <FormTextField
         control={form.control}
         name="code"
@@ -92,6 +91,7 @@ export function CodeForm({ email, onSignInFailed }: CodeFormProps): ReactElement
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
+      {requestError !== null && <ErrorBanner error={requestError} onRetry={submitForm} />}
       <Button label={t('reset.submit')} isBusy={isSubmitting} onPress={submitForm} />
       <ResendButton email={email} />
     </>

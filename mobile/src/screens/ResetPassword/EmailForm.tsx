@@ -30,13 +30,13 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
   );
   return (
     <>
-      {requestError !== null && <ErrorBanner error={requestError} onRetry={submitForm} />}
       <EmailField
         control={form.control}
         name="email"
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
+      {requestError !== null && <ErrorBanner error={requestError} onRetry={submitForm} />}
       <Button label={t('reset.sendCode')} isBusy={isSubmitting} onPress={submitForm} />
     </>
   );

@@ -78,13 +78,6 @@ export function CredentialsForm({
         value={mode}
         onChange={changeMode}
       />
-      {requestError !== null && (
-        <RequestError
-          error={requestError}
-          onRetry={submitForm}
-          onSwitchToSignIn={() => changeMode('signIn')}
-        />
-      )}
       <EmailField
         control={form.control}
         name="email"
@@ -102,6 +95,13 @@ export function CredentialsForm({
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
+      {requestError !== null && (
+        <RequestError
+          error={requestError}
+          onRetry={submitForm}
+          onSwitchToSignIn={() => changeMode('signIn')}
+        />
+      )}
       <View style={styles.actions}>
         <Button label={t(mode)} isBusy={isSubmitting} onPress={submitForm} />
         {mode === 'signIn' ? (

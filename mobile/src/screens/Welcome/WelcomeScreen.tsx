@@ -5,7 +5,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSessionState } from '@/auth/SessionContext';
 import { Banner } from '@/components/Banner';
 import { HelpButton } from '@/components/HelpButton';
-import { Illustration } from '@/components/illustrations/Illustration';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
@@ -13,6 +12,7 @@ import type { StackScreenProps } from '@/navigation/routes';
 
 import { CredentialsForm } from './CredentialsForm';
 import { useStyles } from './styles';
+import { WelcomeHero } from './WelcomeHero';
 
 /** In a shorter window, the illustration would push the main button below the fold. */
 const MIN_ILLUSTRATED_HEIGHT = 760;
@@ -42,11 +42,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
           message={t(`deletion.${deletion}`)}
         />
       )}
-      {!hasExpired && !deletion && height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
-        <View style={styles.illustration}>
-          <Illustration name="steps" width={230} />
-        </View>
-      )}
+      {!hasExpired && !deletion && height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <WelcomeHero />}
       <CredentialsForm
         initialMode={hasExpired ? 'signIn' : 'signUp'}
         onForgotPassword={(email) => navigation.navigate('ResetPassword', { email })}

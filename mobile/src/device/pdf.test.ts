@@ -1,0 +1,89 @@
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { Directory, fileContents } from '@test/fakes/expoFileSystem';
+
+import { nativeFiles } from './files';
+import { nativePdf } from './pdf';
+
+jest.mock('expo-file-system', () => require('@test/fakes/expoFileSystem'));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+const document = { name: 'plan.pdf', html: '<h1>Plan</h1>' };
+const PDF_CONTENT = '%PDF';
+
+beforeEach(() => {
+  fileContents.clear();
+  Directory.pickDirectoryAsync.mockResolvedValue(new Directory('file:///documents'));
+  jest.mocked(printToFileAsync).mockImplementation(async () => {
+    const uri = 'file:///cache/Print/1.pdf';
+    fileContents.set(uri, PDF_CONTENT);
+    return { uri, numberOfPages: 1 };
+  });
+});
+
+test('the share sheet receives an existing local PDF', async () => {
+  let sharedFile;
+  jest.mocked(shareAsync).mockImplementationOnce(async (uri, options) => {
+    sharedFile = { uri, content: fileContents.get(uri), ...options };
+  });
+
+  await nativePdf.share(document);
+
+  expect(sharedFile).toEqual({
+    uri: 'file:///cache/outgoing/plan.pdf',
+    content: PDF_CONTENT,
+    mimeType: 'application/pdf',
+  });
+});
+
+test('the shared file outlives the share sheet only on Android', async () => {
+  await nativePdf.share(document);
+
+  expect(fileContents.size).toBe(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('removeTemporaryFiles leaves no file after a share', async () => {
+  await nativePdf.share(document);
+
+  nativeFiles.removeTemporaryFiles();
+
+  expect(fileContents.size).toBe(0);
+});
+
+test('the page is US Letter with the margins that iOS needs', async () => {
+  await nativePdf.share(document);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: document.html,
+    width: 612,
+    height: 792,
+    margins: { top: 46, right: 46, bottom: 46, left: 46 },
+  });
+});
+
+test('saving twice writes two files and no temporary one', async () => {
+  await nativePdf.save(document);
+  await nativePdf.save(document);
+
+  expect(Object.fromEntries(fileContents)).toEqual({
+    'file:///documents/plan.pdf': PDF_CONTENT,
+    'file:///documents/plan-2.pdf': PDF_CONTENT,
+  });
+});
+
+test('cancelling the directory picker resolves to false', async () => {
+  const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+  Directory.pickDirectoryAsync.mockRejectedValue({ code });
+
+  await expect(nativePdf.save(document)).resolves.toBe(false);
+});
+
+test('any other picker failure rejects', async () => {
+  Directory.pickDirectoryAsync.mockRejectedValue(new Error('no activity'));
+
+  await expect(nativePdf.save(document)).rejects.toThrow('no activity');
+});
