@@ -1,9 +1,9 @@
 import { subYears } from 'date-fns/subYears';
 
-import type { Resource } from '@/api/generated/schema';
+import type { County, Resource } from '@/api/generated/schema';
 
 import { type CalendarDate, parseCalendarDate, toCalendarDate } from './calendarDate';
-import type { Coordinates } from './distance';
+import { type Coordinates, getDistanceMiles } from './distance';
 
 /** True when the listing is undated, or was verified more than 12 months before `today`. */
 export function isOutdated({ verifiedAt }: Resource, today: CalendarDate): boolean {
@@ -12,6 +12,15 @@ export function isOutdated({ verifiedAt }: Resource, today: CalendarDate): boole
 
 export function getCoordinates({ lat, lng }: Resource): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function getResourceDistance(resource: Resource, position: Coordinates | null): number | null {
+  const coordinates = getCoordinates(resource);
+  return position && coordinates && getDistanceMiles(position, coordinates);
+}
+
+export function isInServiceArea(resource: Resource, county: County): boolean {
+  return resource.isStatewide || resource.serviceCounties.includes(county);
 }
 
 /** Returns the text to give a map app, or null when the listing has no known location. */

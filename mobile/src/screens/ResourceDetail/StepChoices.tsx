@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Plan, Resource, Step } from '@/api/generated/schema';
+import { CategoryTile } from '@/components/CategoryTile';
+import { Icon } from '@/components/Icon';
+import { joinLabels } from '@/components/joinLabels';
+import { RowGroup } from '@/components/RowGroup';
+import { useRowStyles } from '@/components/rowStyles';
+import { ScalePressable } from '@/components/ScalePressable';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { groupStepsBySection } from '@/domain/planSections';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { useStyles } from './styles';
+
+export const MAX_STEP_RESOURCE_COUNT = 3;
+
+interface StepChoicesProps {
+  plan: Plan;
+  resource: Resource;
+  onSelect: (step: Step) => void;
+}
+
+function StepChoice({
+  step,
+  resource,
+  onSelect,
+}: { step: Step } & Omit<StepChoicesProps, 'plan'>): ReactElement {
+  const { t } = useTranslation('directory');
+  const { colors } = useAppTheme();
+  const rowStyles = useRowStyles();
+  const isAdded = step.resourceIds.includes(resource.id);
+  const isFull = step.resourceIds.length >= MAX_STEP_RESOURCE_COUNT;
+  const note = isAdded
+    ? t('addToPlan.alreadyAdded')
+    : isFull && t('addToPlan.full', { count: MAX_STEP_RESOURCE_COUNT });
+  const actionIcon = isFull ? 'swap-horizontal' : 'plus';
+  return (
+    <ScalePressable
+      scale="row"
+      aria-label={joinLabels(step.title, note)}
+      disabled={isAdded}
+      onPress={() => onSelect(step)}
+      style={rowStyles.row}
+    >
+      <CategoryTile category={step.category} size={40} />
+      <View style={rowStyles.texts}>
+        <Text variant="bodyStrong">{step.title}</Text>
+        {note && <Text variant="secondary">{note}</Text>}
+      </View>
+      <Icon name={isAdded ? 'check' : actionIcon} color={isAdded ? colors.success : colors.primary} />
+    </ScalePressable>
+  );
+}
+
+export function StepChoices({ plan, ...choiceProps }: StepChoicesProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      {groupStepsBySection(plan).map(({ key, steps }) => (
+        <View key={key} style={styles.group}>
+          <SectionHeader title={t(`phases.${key}`)} />
+          <RowGroup>
+            {steps.map((step) => (
+              <StepChoice key={step.id} step={step} {...choiceProps} />
+            ))}
+          </RowGroup>
+        </View>
+      ))}
+    </>
+  );
+}
