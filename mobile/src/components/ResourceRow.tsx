@@ -60,6 +60,7 @@ export function ResourceRow({
   return (
     <Card style={styles.card}>
       <ScalePressable
+        testID="resource-row"
         scale="row"
         aria-label={joinLabels(resource.name, ...details, ...tags.map(({ label }) => label), note)}
         onPress={() => onPress()}

@@ -31,7 +31,12 @@ export function searchResources(resources: readonly Resource[], text: string): R
   return resources.flatMap((resource) => {
     const { name, typeLabel, city, description, eligibility, categories } = resource;
     const titles = [name, typeLabel, city];
-    const matchCount = countMatches(searchWords, [...titles, description, eligibility, ...categories]);
+    const matchCount = countMatches(searchWords, [
+      ...titles,
+      description,
+      eligibility,
+      ...categories,
+    ]);
     if (matchCount === 0) return [];
     // Matches in the titles only break a tie between equal match counts.
     const relevance = matchCount * (searchWords.length + 1) + countMatches(searchWords, titles);

@@ -14,7 +14,10 @@ export function getCoordinates({ lat, lng }: Resource): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-export function getResourceDistance(resource: Resource, position: Coordinates | null): number | null {
+export function getResourceDistance(
+  resource: Resource,
+  position: Coordinates | null,
+): number | null {
   const coordinates = getCoordinates(resource);
   return position && coordinates && getDistanceMiles(position, coordinates);
 }

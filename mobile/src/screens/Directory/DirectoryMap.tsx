@@ -69,7 +69,11 @@ export function DirectoryMap({ directory, onShowList }: DirectoryMapProps): Reac
   const sheetHeader =
     selectedEntries.length > 0 ? (
       <>
-        <IconButton icon="arrow-left" label={t('map.clearSelection')} onPress={() => selectPins([])} />
+        <IconButton
+          icon="arrow-left"
+          label={t('map.clearSelection')}
+          onPress={() => selectPins([])}
+        />
         <Text variant="heading" aria-live="polite" style={styles.fill}>
           {t('map.selected', { count: selectedEntries.length })}
         </Text>
@@ -82,7 +86,10 @@ export function DirectoryMap({ directory, onShowList }: DirectoryMapProps): Reac
     );
 
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}>
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+    >
       <ResourceMap
         pins={pins}
         county={county}

@@ -65,7 +65,9 @@ export function CategoryChips({ directory }: { directory: Directory }): ReactEle
           icon={categoryIcons[category]}
           label={t(`common:categories.${category}.short`)}
           isSelected={filters.category === category}
-          onPress={() => onChangeFilters({ category: filters.category === category ? null : category })}
+          onPress={() =>
+            onChangeFilters({ category: filters.category === category ? null : category })
+          }
         />
       ))}
     </View>

@@ -14,7 +14,11 @@ export function LoadError({ directory }: { directory: Directory }): ReactElement
   const { queryClient } = useAccount();
   const { query, selection } = directory;
   return (
-    <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={() => void query.refetch()}>
+    <ErrorState
+      error={query.error}
+      isRetrying={query.isFetching}
+      onRetry={() => void query.refetch()}
+    >
       {listSavedCounties(queryClient).map((county) => (
         <Button
           key={county}

@@ -1,6 +1,6 @@
 import { createStyles } from '@/theme/createStyles';
 
-export const useStyles = createStyles(({ border, colors, radii, shadow, sizes, spacing }) => ({
+export const useStyles = createStyles(({ colors, radii, shadow, sizes, spacing }) => ({
   fill: { flex: 1 },
   titleRow: { justifyContent: 'space-between', paddingVertical: spacing.sm },
   viewControl: { width: 152 },
@@ -29,12 +29,11 @@ export const useStyles = createStyles(({ border, colors, radii, shadow, sizes, s
   emptySummary: { flexDirection: 'row', gap: spacing.md },
   floatingChips: { position: 'absolute', top: 0, left: 0, right: 0, paddingVertical: spacing.sm },
   sheet: {
-    ...border,
     ...shadow,
     position: 'absolute',
-    left: -border.borderWidth,
-    right: -border.borderWidth,
-    bottom: -border.borderWidth,
+    left: 0,
+    right: 0,
+    bottom: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderCurve: 'continuous',
@@ -48,6 +47,12 @@ export const useStyles = createStyles(({ border, colors, radii, shadow, sizes, s
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
-  sheetTitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.xs, paddingTop: 0 },
+  sheetTitleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    paddingTop: 0,
+  },
   selection: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -41,14 +41,17 @@ export function AddToPlanSheet({ resource, onClose }: AddToPlanSheetProps): Reac
   const fullStep = plan?.steps.find(({ id }) => id === fullStepId);
 
   function addResource(targetPlan: Plan, step: Step, replacedId?: string): void {
-    const keptResources = getLinkedResources(targetPlan, step).filter(({ id }) => id !== replacedId);
+    const keptResources = getLinkedResources(targetPlan, step).filter(
+      ({ id }) => id !== replacedId,
+    );
     setStepResources(targetPlan.id, step.id, [...keptResources, resource]);
     onClose();
     showToast({
       message: t('addToPlan.added', { step: step.title }),
       action: {
         label: t('addToPlan.viewStep'),
-        onPress: () => navigation.navigate('StepDetail', { planId: targetPlan.id, stepId: step.id }),
+        onPress: () =>
+          navigation.navigate('StepDetail', { planId: targetPlan.id, stepId: step.id }),
       },
     });
   }
@@ -61,7 +64,9 @@ export function AddToPlanSheet({ resource, onClose }: AddToPlanSheetProps): Reac
   function renderSteps(): ReactElement {
     if (plan) {
       const selectStep = (step: Step): void =>
-        step.resourceIds.length < MAX_STEP_RESOURCE_COUNT ? addResource(plan, step) : setFullStepId(step.id);
+        step.resourceIds.length < MAX_STEP_RESOURCE_COUNT
+          ? addResource(plan, step)
+          : setFullStepId(step.id);
       return <StepChoices plan={plan} resource={resource} onSelect={selectStep} />;
     }
     if (activePlanId === null) {

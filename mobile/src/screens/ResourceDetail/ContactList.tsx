@@ -35,7 +35,9 @@ export function ContactList({ resource }: { resource: Resource }): ReactElement 
     items.push({
       icon: 'map-marker-outline',
       title: t('detail.address'),
-      description: address ? [address, countyName].filter(Boolean).join('\n') : t('detail.noStreet', { area }),
+      description: address
+        ? [address, countyName].filter(Boolean).join('\n')
+        : t('detail.noStreet', { area }),
     });
   }
   if (website) {
@@ -49,7 +51,11 @@ export function ContactList({ resource }: { resource: Resource }): ReactElement 
   }
   if (hours) items.push({ icon: 'clock-outline', title: t('detail.hours'), description: hours });
   if (eligibility) {
-    items.push({ icon: 'account-check-outline', title: t('detail.eligibility'), description: eligibility });
+    items.push({
+      icon: 'account-check-outline',
+      title: t('detail.eligibility'),
+      description: eligibility,
+    });
   }
   if (serviceArea) {
     items.push({ icon: 'map-outline', title: t('detail.serviceArea'), description: serviceArea });

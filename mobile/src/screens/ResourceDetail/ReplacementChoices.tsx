@@ -13,7 +13,11 @@ interface ReplacementChoicesProps {
   onSelect: (resourceId: string) => void;
 }
 
-export function ReplacementChoices({ step, resources, onSelect }: ReplacementChoicesProps): ReactElement {
+export function ReplacementChoices({
+  step,
+  resources,
+  onSelect,
+}: ReplacementChoicesProps): ReactElement {
   const { t } = useTranslation('directory');
   return (
     <>

@@ -40,13 +40,17 @@ export function ReportProblemSheet({ resource, onClose }: ReportProblemSheetProp
       onClose={onClose}
       footer={
         <>
-          {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={t('report.offline')} />}
+          {!isOnline && (
+            <Banner tone="warning" icon="cloud-off-outline" message={t('report.offline')} />
+          )}
           {isOnline && report.error && <ErrorBanner error={report.error} />}
           <Button
             label={t('report.send')}
             disabled={!isOnline || selectedReason === null}
             isBusy={report.isPending}
-            onPress={() => selectedReason && report.mutate(selectedReason, { onSuccess: confirmReport })}
+            onPress={() =>
+              selectedReason && report.mutate(selectedReason, { onSuccess: confirmReport })
+            }
           />
         </>
       }

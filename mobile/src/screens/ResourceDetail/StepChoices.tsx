@@ -51,7 +51,10 @@ function StepChoice({
         <Text variant="bodyStrong">{step.title}</Text>
         {note && <Text variant="secondary">{note}</Text>}
       </View>
-      <Icon name={isAdded ? 'check' : actionIcon} color={isAdded ? colors.success : colors.primary} />
+      <Icon
+        name={isAdded ? 'check' : actionIcon}
+        color={isAdded ? colors.success : colors.primary}
+      />
     </ScalePressable>
   );
 }

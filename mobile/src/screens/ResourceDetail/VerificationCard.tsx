@@ -35,7 +35,9 @@ export function VerificationCard({ resource, onReport }: VerificationCardProps):
           {verifiedAt ? t(dateKey, { date: formatLongDate(verifiedAt) }) : t('detail.notVerified')}
         </Text>
         {isFromSource && <Text variant="secondary">{t('detail.source', { source })}</Text>}
-        <Text variant="secondary">{t(isFromSource ? 'detail.sourceNote' : 'detail.staffNote')}</Text>
+        <Text variant="secondary">
+          {t(isFromSource ? 'detail.sourceNote' : 'detail.staffNote')}
+        </Text>
       </View>
       <InfoRow icon="flag-outline" title={t('report.title')} onPress={onReport} />
     </RowGroup>

@@ -1,0 +1,111 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { createUser, generatePlan } from '../support/api';
+import { openTab, setOnline, signIn } from '../support/app';
+import { captureScreen } from '../support/capture';
+import {
+  DANVILLE_VIRGINIA,
+  getResourceRows,
+  grantLocation,
+  openDirectory,
+  pickCounty,
+  RALEIGH,
+  searchDirectory,
+} from '../support/directory';
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name }).first().click();
+}
+
+async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('list, search and map', async ({ page }) => {
+  await grantLocation(page, RALEIGH);
+  await openDirectory(page);
+  await captureWhenVisible(page, /places in Wake/, 'directory-list');
+  await searchDirectory(page, 'a place to sleep');
+  await captureWhenVisible(page, /^Homeless Help Line/, 'directory-search');
+  await searchDirectory(page, 'zzzz');
+  await captureWhenVisible(page, 'No matches', 'directory-no-matches');
+  await pressButton(page, 'Clear filters');
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await captureWhenVisible(page, /no pin on the map/, 'directory-map');
+  await page
+    .getByRole('button', { name: /Library$/ })
+    .first()
+    .dispatchEvent('click');
+  await captureWhenVisible(page, 'Selected place', 'directory-map-selection');
+  await pressButton(page, 'Back to all results');
+  await pressButton(page, 'Show more of the list');
+  await captureScreen(page, 'directory-map-expanded');
+});
+
+test('veteran filter, empty county and offline states', async ({ page }) => {
+  await openDirectory(page, { role: 'veteran' });
+  await page.getByRole('radio', { name: 'Housing' }).click();
+  await captureWhenVisible(page, /places in Wake/, 'directory-veteran');
+  await pressButton(page, 'County, Wake');
+  await pickCounty(page, 'Tyrrell');
+  await captureWhenVisible(page, 'None listed in Tyrrell County', 'directory-empty');
+  await pressButton(page, 'Clear filters');
+  await setOnline(page, false);
+  await captureWhenVisible(page, 'Saved copy', 'directory-saved-copy');
+  await pressButton(page, /^Also serves/);
+  await captureScreen(page, 'directory-serving-group');
+  await pressButton(page, 'County, Tyrrell');
+  await pickCounty(page, 'Dare');
+  await captureWhenVisible(page, 'Open saved Wake County', 'directory-error');
+});
+
+test('outside North Carolina, no county and loading', async ({ page }) => {
+  await grantLocation(page, DANVILLE_VIRGINIA);
+  await openDirectory(page, { county: undefined });
+  await captureWhenVisible(page, /North Carolina only/, 'directory-outside-nc');
+  await pressButton(page, 'Close');
+  await captureWhenVisible(page, 'Where do you need help?', 'directory-no-county');
+  await page.route('**/resources?*', () => undefined);
+  await pressButton(page, 'Pick a county');
+  await pickCounty(page, 'Wake');
+  await captureScreen(page, 'directory-loading');
+});
+
+test('resource detail', async ({ page }) => {
+  await grantLocation(page, RALEIGH);
+  const user = await createUser({ role: 'self', county: 'Wake' });
+  await generatePlan(user);
+  await signIn(page, user);
+  await openTab(page, 'Directory');
+  await searchDirectory(page, 'ncworks');
+  await getResourceRows(page).first().click();
+  await captureWhenVisible(page, 'Tap to call', 'resource-detail');
+  await pressButton(page, 'Add to plan');
+  await captureWhenVisible(page, 'First 72 hours', 'resource-add-to-plan');
+  await pressButton(page, /You can replace one/);
+  await captureWhenVisible(page, 'Replace one?', 'resource-replace');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Report a problem');
+  await page.getByRole('radio', { name: 'The hours are wrong' }).click();
+  await captureScreen(page, 'resource-report');
+});
+
+test('resource without a phone, without a plan and deactivated', async ({ page }) => {
+  await openDirectory(page, { county: 'Guilford' });
+  await searchDirectory(page, 'shelter');
+  await pressButton(page, /No phone listed/);
+  await captureWhenVisible(page, 'No phone number listed', 'resource-no-phone');
+  await pressButton(page, 'Add to plan');
+  await captureWhenVisible(page, /^Answer a few questions to get a plan/, 'resource-no-plan');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'directory-shelters');
+  await page.route('**/resources/*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), active: false } });
+  });
+  await searchDirectory(page, 'dmv');
+  await pressButton(page, /^NCDMV/);
+  await captureWhenVisible(page, 'No longer available', 'resource-unavailable');
+});
