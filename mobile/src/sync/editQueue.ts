@@ -76,8 +76,8 @@ export class EditQueue {
     });
     if (this.state.isRetrying) return;
     if (!isTextEdit(edit)) this.sendNow();
-    // The timer is not restarted, or continuous typing would postpone the save without limit.
-    else if (this.timer === undefined) this.scheduleSend(TYPING_DELAY_MS);
+    // Notes wait for a pause, because each response is a whole plan. A draft is due within 1 s.
+    else if (edit.type === 'step' || this.timer === undefined) this.scheduleSend(TYPING_DELAY_MS);
   }
 
   /** Sends without waiting for the backoff. Rejects with the error that left edits queued. */
