@@ -85,10 +85,13 @@ def _serialize_resources(resources: QuerySet[Resource]) -> list[ResourceJson]:
     return [format_resource(row) for row in resources.values(*JSON_COLUMNS)]
 
 
+# Built once, because every read of a plan filters it.
+_ROWS_BY_KEY = Resource.objects.order_by("key").values(*JSON_COLUMNS)
+
+
 def get_resources_json(*, resource_ids: Iterable[UUID | str]) -> list[ResourceJson]:
     """Return the resources ordered by key, inactive ones included. Unknown ids are omitted."""
-    resources = Resource.objects.filter(id__in=set(resource_ids)).order_by("key")
-    return _serialize_resources(resources)
+    return [format_resource(row) for row in _ROWS_BY_KEY.filter(id__in=set(resource_ids))]
 
 
 def build_service_area_filter(*, county: str) -> Q:

@@ -128,13 +128,7 @@ def _group_tasks_by_step_id(*, plan_id: UUID) -> defaultdict[UUID, list[JsonObje
     tasks_by_step_id = defaultdict(list)
     for task_id, step_id, title, due_date, done in _TASK_ROWS.filter(step__plan_id=plan_id):
         tasks_by_step_id[step_id].append(
-            {
-                "id": str(task_id),
-                "stepId": str(step_id),
-                "title": title,
-                "dueDate": due_date.isoformat(),
-                "done": done,
-            }
+            {"id": str(task_id), "title": title, "dueDate": due_date.isoformat(), "done": done}
         )
     return tasks_by_step_id
 

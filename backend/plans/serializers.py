@@ -30,7 +30,6 @@ EDITABLE_PLAN_STATUSES = [PlanStatus.READY.value, PlanStatus.ARCHIVED.value]
 
 class TaskSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
-    step_id = serializers.UUIDField()
     title = serializers.CharField()
     due_date = serializers.DateField()
     done = serializers.BooleanField()
