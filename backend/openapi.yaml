@@ -2352,9 +2352,6 @@ components:
         id:
           type: string
           format: uuid
-        stepId:
-          type: string
-          format: uuid
         title:
           type: string
         dueDate:
@@ -2366,7 +2363,6 @@ components:
       - done
       - dueDate
       - id
-      - stepId
       - title
     TaskCreateRequest:
       type: object
