@@ -80,11 +80,13 @@ USE_TZ = True
 TIME_ZONE = "America/New_York"
 
 DATABASES = {"default": env.db_url_config(read_required("DATABASE_URL"))}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"]["ENGINE"] = "core.postgresql"
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
     "timeout": 10,
+    # Bounds the reconnection backoff, which by default grows to minutes during an outage.
+    "reconnect_timeout": 10,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
