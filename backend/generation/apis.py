@@ -6,11 +6,14 @@ from rest_framework.views import APIView
 from accounts.authentication import get_user
 from generation.serializers import GeneratePlanSerializer
 from generation.services import request_plan
+from generation.throttles import GeneratePlanThrottle
 from plans.selectors import get_plan_list_item
 from plans.serializers import PlanListItemSerializer
 
 
 class GeneratePlanApi(APIView):
+    throttle_classes = (GeneratePlanThrottle,)
+
     @extend_schema(
         operation_id="generatePlan",
         request=GeneratePlanSerializer,

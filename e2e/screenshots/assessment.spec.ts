@@ -103,12 +103,12 @@ test('generation offline', async ({ page }) => {
   await setOnline(page, false);
   await captureAfterText(page, 'Saved on phone', 'assessment-offline');
   await pressButton(page, 'Make the plan');
-  await captureAfterText(page, 'You need a connection', 'generating-offline');
+  await captureAfterText(page, 'needs a connection', 'generating-offline');
 });
 
 test('generation at the monthly limit', async ({ page }) => {
   const user = await openLastSection(page);
   await Promise.all(Array.from({ length: 5 }, () => generatePlan(user)));
   await pressButton(page, 'Make the plan');
-  await captureAfterText(page, "You've used all", 'generating-quota');
+  await captureAfterText(page, 'No plans left this month', 'generating-quota');
 });

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 import time_machine
 
+from generation.throttles import GeneratePlanThrottle
 from tests.assessments.drafts import create_draft
 from tests.clients import create_client
 from tests.concurrency import call_and_close_connection
@@ -83,3 +84,13 @@ def test_ten_parallel_requests_for_one_draft_yield_one_plan(client, user):
 
     assert {response.json()["id"] for response in responses} == {str(user.plans.get().id)}
     assert get_used_quota(client) == 1
+
+
+def test_retries_of_a_failing_plan_are_rate_limited(client, model, monkeypatch):
+    monkeypatch.setitem(GeneratePlanThrottle.THROTTLE_RATES, "generate_plan", "2/hour")
+    model.outcome = "timeout"
+    draft_id = create_draft(client)
+
+    status_codes = [post_generate(client, draft_id).status_code for _ in range(3)]
+
+    assert (status_codes, len(model.requests)) == ([202, 202, 429], 2)

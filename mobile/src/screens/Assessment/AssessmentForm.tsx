@@ -15,6 +15,7 @@ import {
   SECTION_COUNT,
 } from '@/domain/assessment';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
 import { SyncStatus } from '@/sync/SyncStatus';
 import { useQueueState } from '@/sync/useQueueState';
@@ -63,6 +64,7 @@ export function AssessmentForm({
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const hasStorageError = useQueueState((state) => state.hasStorageError);
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
@@ -114,6 +116,13 @@ export function AssessmentForm({
     setSubjectLabel: (label) => changeContent({ subjectLabel: label }),
   };
 
+  // With large text the notice scrolls, because the fixed footer would fill a small screen.
+  const plannerNotice = isLastSection && (
+    <Text variant="secondary" align="center">
+      {t(`plannerNotice.${profile.planner}`)}
+    </Text>
+  );
+
   return (
     <Screen
       margin="form"
@@ -126,11 +135,7 @@ export function AssessmentForm({
       contentStyle={styles.content}
       footer={
         <>
-          {isLastSection && (
-            <Text variant="secondary" align="center">
-              {t(`plannerNotice.${profile.planner}`)}
-            </Text>
-          )}
+          {!isLargeText && plannerNotice}
           <ButtonRow weights={[1, 2]}>
             {section > 1 && (
               <Button
@@ -148,6 +153,7 @@ export function AssessmentForm({
       }
     >
       {hasStorageError && <SyncStatus />}
+      {isLargeText && plannerNotice}
       <FormContext value={formState}>
         <Section />
       </FormContext>

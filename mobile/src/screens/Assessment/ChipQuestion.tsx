@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ChoiceChip } from '@/components/ChoiceChip';
-import { WrapRow } from '@/components/WrapRow';
 
+import { OptionGrid } from './OptionGrid';
 import { Question } from './Question';
 import { useStyles } from './styles';
 
@@ -12,6 +12,7 @@ interface ChipQuestionProps<Value> {
   value: Value | undefined;
   getLabel: (option: Value) => string;
   getDescription?: (option: Value) => string;
+  columnCount?: 1 | 2 | 3;
   onChange: (value: Value | undefined) => void;
 }
 
@@ -22,12 +23,13 @@ export function ChipQuestion<Value extends string | boolean>({
   value,
   getLabel,
   getDescription,
+  columnCount = 2,
   onChange,
 }: ChipQuestionProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <Question title={title}>
-      <WrapRow role="radiogroup" aria-label={title}>
+      <OptionGrid role="radiogroup" label={title} columnCount={columnCount}>
         {options.map((option) => (
           <ChoiceChip
             key={String(option)}
@@ -35,10 +37,14 @@ export function ChipQuestion<Value extends string | boolean>({
             description={getDescription?.(option)}
             isSelected={option === value}
             onPress={() => onChange(option === value ? undefined : option)}
-            style={styles.chip}
+            style={[
+              styles.option,
+              columnCount === 1 && styles.wideChip,
+              columnCount === 3 && styles.narrowChip,
+            ]}
           />
         ))}
-      </WrapRow>
+      </OptionGrid>
     </Question>
   );
 }

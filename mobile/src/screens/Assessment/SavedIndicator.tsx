@@ -9,6 +9,9 @@ import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useStyles } from './styles';
 
+// The title shares this row, and must stay on one line.
+const MAX_FONT_SCALE = 1.2;
+
 export function SavedIndicator(): ReactElement {
   const { t } = useTranslation('assessment');
   const { colors } = useAppTheme();
@@ -17,7 +20,7 @@ export function SavedIndicator(): ReactElement {
   return (
     <View style={styles.savedIndicator}>
       <Icon name={isOnline ? 'check' : 'wifi-off'} size={16} color={colors.onSurfaceVariant} />
-      <Text variant="secondary" style={styles.savedText}>
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.savedText}>
         {t(isOnline ? 'saved' : 'savedOffline')}
       </Text>
     </View>

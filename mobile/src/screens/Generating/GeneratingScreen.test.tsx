@@ -140,7 +140,7 @@ it('offers no Retry when the quota is exhausted', async () => {
 
   await submit();
 
-  expect(await screen.findByText('Limit reached, resets on the 1st')).toBeOnTheScreen();
+  expect(await screen.findByText('No plans left this month')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
@@ -148,7 +148,7 @@ it('requests the plan by itself when the phone reconnects', async () => {
   const { services } = await renderLastSection();
   await act(() => services.network.setOnline(false));
   await submit();
-  await screen.findByText('You need a connection for this');
+  await screen.findByText(/^Making a plan needs a connection/);
 
   await act(() => services.network.setOnline(true));
 

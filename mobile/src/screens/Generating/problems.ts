@@ -54,6 +54,7 @@ const PROBLEM_BY_CODE: Record<string, Problem> = {
   model_unreachable: 'busy',
   queue_unavailable: 'busy',
   service_unavailable: 'busy',
+  throttled: 'busy',
   empty_reply: 'badReply',
   invalid_reply: 'badReply',
   truncated_reply: 'badReply',

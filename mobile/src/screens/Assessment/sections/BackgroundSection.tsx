@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { type IdDocument, idDocumentValues, supervisionTypeValues } from '@/api/generated/schema';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { TextField } from '@/components/TextField';
-import { WrapRow } from '@/components/WrapRow';
 import { MAX_CONVICTION_TYPE_LENGTH, toggleValue } from '@/domain/assessment';
 
 import { ChipQuestion } from '../ChipQuestion';
 import { useFormState } from '../FormContext';
+import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
 
@@ -30,7 +30,7 @@ function IdDocumentsQuestion(): ReactElement {
 
   return (
     <Question title={title}>
-      <WrapRow role="group" aria-label={title}>
+      <OptionGrid role="group" label={title}>
         {options.map((option) => (
           <ChoiceChip
             key={option}
@@ -38,7 +38,7 @@ function IdDocumentsQuestion(): ReactElement {
             label={t(`background.idDocumentOptions.${option}`)}
             isSelected={idDocuments?.includes(option) ?? false}
             onPress={() => toggleDocument(option)}
-            style={styles.chip}
+            style={styles.option}
           />
         ))}
         <ChoiceChip
@@ -46,9 +46,9 @@ function IdDocumentsQuestion(): ReactElement {
           label={t('background.idDocumentOptions.none')}
           isSelected={hasNone}
           onPress={() => updateAnswers({ idDocuments: hasNone ? undefined : [] })}
-          style={styles.chip}
+          style={styles.option}
         />
-      </WrapRow>
+      </OptionGrid>
     </Question>
   );
 }

@@ -23,6 +23,7 @@ export function ConstraintsSection(): ReactElement {
       <ChipQuestion
         title={t(`constraints.phone.${pronoun}`)}
         options={phoneAccessValues}
+        columnCount={3}
         value={answers.phoneAccess}
         getLabel={(option) => t(`constraints.phoneOptions.${option}`)}
         onChange={(phoneAccess) => updateAnswers({ phoneAccess })}
@@ -30,6 +31,7 @@ export function ConstraintsSection(): ReactElement {
       <ChipQuestion
         title={t(`constraints.budget.${pronoun}`)}
         options={budgetLevelValues}
+        columnCount={1}
         value={answers.budgetLevel}
         getLabel={(option) => t(`constraints.budgetOptions.${option}.label`)}
         getDescription={(option) => t(`constraints.budgetOptions.${option}.description`)}

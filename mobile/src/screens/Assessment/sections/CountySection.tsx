@@ -9,10 +9,11 @@ import { ChoiceChip } from '@/components/ChoiceChip';
 import { CountyPickerSheet } from '@/components/CountyPickerSheet';
 import { PickerRow } from '@/components/PickerRow';
 import { Text } from '@/components/Text';
-import { WrapRow } from '@/components/WrapRow';
 import { useDeviceCounty } from '@/hooks/useDeviceCounty';
 
+import { CountyMap } from '../CountyMap';
 import { useFormState } from '../FormContext';
+import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
 
@@ -22,7 +23,10 @@ export function CountySection(): ReactElement {
   const { answers, pronoun, errorMessages, updateAnswers } = useFormState();
   const { state, locate } = useDeviceCounty();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [isLocationErrorVisible, setIsLocationErrorVisible] = useState(false);
   const { county } = answers;
+  const isLocationError =
+    state.status === 'denied' || state.status === 'timedOut' || state.status === 'outside';
 
   // A late position must not replace a county that the user has since chosen or moved past.
   const shouldApplyLocation = useRef(false);
@@ -30,11 +34,13 @@ export function CountySection(): ReactElement {
 
   function selectCounty(selectedCounty: County): void {
     shouldApplyLocation.current = false;
+    setIsLocationErrorVisible(false);
     updateAnswers({ county: selectedCounty });
   }
 
   async function selectDeviceCounty(): Promise<void> {
     shouldApplyLocation.current = true;
+    setIsLocationErrorVisible(true);
     const result = await locate();
     if (shouldApplyLocation.current && result.status === 'found') selectCounty(result.county);
   }
@@ -42,6 +48,7 @@ export function CountySection(): ReactElement {
   return (
     <>
       <Question variant="title" title={t(`county.title.${pronoun}`)} hint={t('county.hint')} />
+      <CountyMap county={county} />
       <Question field="county">
         <PickerRow
           label={t('common:county.label')}
@@ -62,25 +69,27 @@ export function CountySection(): ReactElement {
         {state.status === 'found' && state.county === county && (
           <Banner tone="success" message={t('county.found', { county })} />
         )}
-        {(state.status === 'denied' ||
-          state.status === 'timedOut' ||
-          state.status === 'outside') && (
-          <Banner tone="warning" message={t(`location:${state.status}`)} />
+        {isLocationError && isLocationErrorVisible && (
+          <Banner
+            tone="warning"
+            message={t(`location:${state.status}`)}
+            action={{ label: t('common:county.title'), onPress: () => setIsPickerVisible(true) }}
+          />
         )}
         {state.status === 'uncertain' && (
           <>
             <Banner message={t('county.uncertain')} />
-            <WrapRow role="radiogroup" aria-label={t('county.nearbyCounties')}>
+            <OptionGrid role="radiogroup" label={t('county.nearbyCounties')}>
               {state.counties.map((candidate) => (
                 <ChoiceChip
                   key={candidate}
                   label={t('common:county.name', { county: candidate })}
                   isSelected={candidate === county}
                   onPress={() => selectCounty(candidate)}
-                  style={styles.chip}
+                  style={styles.option}
                 />
               ))}
-            </WrapRow>
+            </OptionGrid>
           </>
         )}
         <Text variant="secondary" align="center">

@@ -9,14 +9,14 @@ import { useAppTheme } from '@/theme/useAppTheme';
 
 import { ChipQuestion } from '../ChipQuestion';
 import { useFormState } from '../FormContext';
+import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
-import { TileGrid } from '../TileGrid';
 
 const YES_NO_FIELDS = ['hasHousing', 'takesMedication', 'hasChildren'] as const;
 
 export function NeedsSection(): ReactElement {
-  const { t } = useTranslation(['assessment', 'common']);
+  const { t } = useTranslation('assessment');
   const { categories } = useAppTheme();
   const styles = useStyles();
   const { answers, pronoun, updateAnswers } = useFormState();
@@ -24,27 +24,28 @@ export function NeedsSection(): ReactElement {
   return (
     <>
       <Question variant="title" field="needs" title={title} hint={t('needs.hint')}>
-        <TileGrid role="group" label={title}>
+        <OptionGrid role="group" label={title}>
           {categoryValues.map((category) => (
             <ChoiceCard
               key={category}
               role="checkbox"
               layout="tile"
-              title={t(`common:categories.${category}.long`)}
+              title={t(`needs.options.${category}`)}
               icon={categoryIcons[category]}
               colors={categories[category]}
               isSelected={answers.needs?.includes(category) ?? false}
               onPress={() => updateAnswers({ needs: toggleValue(answers.needs, category) })}
-              style={styles.tile}
+              style={styles.option}
             />
           ))}
-        </TileGrid>
+        </OptionGrid>
       </Question>
       {YES_NO_FIELDS.map((field) => (
         <ChipQuestion
           key={field}
           title={t(`needs.${field}.${pronoun}`)}
           options={yesNoUnknownValues}
+          columnCount={3}
           value={answers[field]}
           getLabel={(option) => t(`yesNo.${option}`)}
           onChange={(value) => updateAnswers({ [field]: value })}

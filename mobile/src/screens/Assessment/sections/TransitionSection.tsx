@@ -8,9 +8,9 @@ import { useToday } from '@/hooks/useToday';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useFormState } from '../FormContext';
+import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
-import { TileGrid } from '../TileGrid';
 
 const TRANSITION_OPTIONS = [
   { value: 'incarceration', icon: 'door-open', pastel: 'peach' },
@@ -36,7 +36,7 @@ export function TransitionSection(): ReactElement {
   return (
     <>
       <Question variant="title" field="transitionType" title={title} hint={t('transition.hint')}>
-        <TileGrid role="radiogroup" label={title}>
+        <OptionGrid role="radiogroup" label={title}>
           {TRANSITION_OPTIONS.map(({ value, icon, pastel }) => (
             <ChoiceCard
               key={value}
@@ -46,15 +46,15 @@ export function TransitionSection(): ReactElement {
               colors={pastels[pastel]}
               isSelected={transitionType === value}
               onPress={() => updateAnswers({ transitionType: value })}
-              style={styles.tile}
+              style={styles.option}
             />
           ))}
-        </TileGrid>
+        </OptionGrid>
       </Question>
       {transitionType && statusTitle && (
         <>
           <Question variant="heading" field="releaseStatus" title={statusTitle}>
-            <TileGrid role="radiogroup" label={statusTitle}>
+            <OptionGrid role="radiogroup" label={statusTitle}>
               {STATUS_OPTIONS.map(({ value, icon, pastel }) => (
                 <ChoiceCard
                   key={value}
@@ -64,10 +64,10 @@ export function TransitionSection(): ReactElement {
                   colors={pastels[pastel]}
                   isSelected={releaseStatus === value}
                   onPress={() => updateAnswers({ releaseStatus: value })}
-                  style={styles.tile}
+                  style={styles.option}
                 />
               ))}
-            </TileGrid>
+            </OptionGrid>
           </Question>
           <Question field="releaseDate">
             <DateField
