@@ -153,6 +153,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "reset_request_email": "5/hour",
         "reset_confirm_email": "25/hour",
         "password_change": "10/hour",
+        "generate_plan": "60/hour",
         "account_export": "10/hour",
         "admin_login_address": "30/hour",
         "admin_login_email": "10/hour",

@@ -1,9 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStyles } from '@/theme/createStyles';
-
-const MAX_ROW_FONT_SCALE = 1.3;
 
 interface ButtonRowProps {
   children: ReactNode;
@@ -14,8 +13,8 @@ interface ButtonRowProps {
 /** Lays buttons side by side, or stacks them when the system text size is large. */
 export function ButtonRow({ children, weights }: ButtonRowProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_ROW_FONT_SCALE) return <View style={styles.column}>{children}</View>;
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return <View style={styles.column}>{children}</View>;
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((child, index) => (

@@ -50,7 +50,11 @@ export function ChoiceCard({
       onPress={() => onPress()}
       style={[styles.card, styles[layout], { backgroundColor: tint, borderColor }, style]}
     >
-      <IconTile icon={icon} colors={{ tint: theme.colors.surface, ink }} />
+      <IconTile
+        icon={icon}
+        size={layout === 'tile' ? 36 : undefined}
+        colors={{ tint: theme.colors.surface, ink }}
+      />
       <View style={layout === 'row' && styles.rowTexts}>
         <Text variant="bodyStrong">{title}</Text>
         {!!description && <Text variant="secondary">{description}</Text>}
@@ -72,6 +76,6 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   rowTexts: { flex: 1, gap: spacing.xxs },
-  tile: { minHeight: 124 },
+  tile: { gap: spacing.xs + spacing.xxs, paddingVertical: spacing.md },
   tileMark: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 }));
