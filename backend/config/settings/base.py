@@ -190,8 +190,11 @@ LOGGING = {
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     # These libraries install handlers of their own, which do not redact.
     "loggers": {
-        name: {"handlers": [], "propagate": True}
-        for name in ("django", "gunicorn.error", "uvicorn", "uvicorn.error")
+        "django": {"handlers": []},
+        "gunicorn.error": {"handlers": [], "propagate": True},
+        "uvicorn": {"handlers": [], "propagate": True},
+        "uvicorn.error": {"handlers": []},
+        "uvicorn.access": {"handlers": [], "propagate": False},
     },
     "root": {"handlers": ["console"], "level": "WARNING"},
 }
