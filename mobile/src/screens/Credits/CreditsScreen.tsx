@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDataCredits } from '@/api/resources/useDataCredits';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import type { IconName } from '@/components/Icon';
-import { InfoList } from '@/components/InfoList';
+import { InfoList, InfoRow } from '@/components/InfoList';
+import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { Text } from '@/components/Text';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { StackScreenProps } from '@/navigation/routes';
+
+import { useStyles } from './styles';
 
 const BUNDLED_SOURCES = [
   { name: 'geoNames', icon: 'city-variant-outline' },
@@ -24,21 +28,36 @@ const BUNDLED_SOURCES = [
 function DirectoryCredits(): ReactElement {
   const { t } = useTranslation('settings');
   const { data: credits, error, refetch } = useDataCredits();
+  const styles = useStyles();
   const { openWebsite } = useOpenLink();
   if (!credits) {
     return error ? <ErrorBanner error={error} onRetry={() => void refetch()} /> : <SkeletonRows />;
   }
   if (credits.length === 0) return <Text variant="secondary">{t('credits.empty')}</Text>;
+  // Dozens of publishers require no credit line, and a row for each would bury those that do.
+  const attributedCredits = credits.filter(({ attributions }) => attributions.length > 0);
+  const otherCredits = credits.filter(({ attributions }) => attributions.length === 0);
   return (
-    <InfoList
-      items={credits.map(({ publisher, attributions, url }) => ({
-        icon: 'database-outline',
-        title: publisher,
-        description: attributions.join('\n'),
-        trailingIcon: 'open-in-new',
-        onPress: url ? () => openWebsite(url) : undefined,
-      }))}
-    />
+    <RowGroup>
+      {attributedCredits.map(({ publisher, attributions, url }) => (
+        <InfoRow
+          key={publisher}
+          icon="database-outline"
+          title={publisher}
+          description={attributions.join('\n')}
+          trailingIcon="open-in-new"
+          onPress={url ? () => openWebsite(url) : undefined}
+        />
+      ))}
+      {otherCredits.length > 0 && (
+        <View style={styles.otherSources}>
+          <Text variant="bodyStrong">{t('credits.others')}</Text>
+          <Text variant="secondary">
+            {otherCredits.map(({ publisher }) => publisher).join('\n')}
+          </Text>
+        </View>
+      )}
+    </RowGroup>
   );
 }
 

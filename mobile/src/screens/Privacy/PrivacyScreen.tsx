@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useProfile } from '@/api/profile/useProfile';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
@@ -60,6 +61,7 @@ export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): Reac
       <TopicCard topic="location" />
       <TopicCard topic="phone" />
       <TopicCard topic="control" />
+      <Button variant="tonal" label={t('privacy.back')} onPress={navigation.goBack} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -3,7 +3,14 @@ import { createStyles } from '@/theme/createStyles';
 const AVATAR_SIZE = 56;
 
 export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // A long email moves below the avatar instead of breaking mid-word beside it.
+  identity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
   avatar: {
     minWidth: AVATAR_SIZE,
     minHeight: AVATAR_SIZE,
@@ -12,7 +19,7 @@ export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surface,
   },
-  identityTexts: { flex: 1, gap: spacing.xxs },
+  identityTexts: { flexShrink: 1, gap: spacing.xxs },
   section: { gap: spacing.md, paddingTop: spacing.xs },
   card: { gap: spacing.xxs },
   valueRow: {
