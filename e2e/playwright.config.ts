@@ -28,6 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 600_000, workers: 1 },
     {
       name: 'screenshots',
       testDir: 'screenshots',
