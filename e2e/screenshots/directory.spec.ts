@@ -33,10 +33,8 @@ test('list, search and map', async ({ page }) => {
   await pressButton(page, 'Clear filters');
   await page.getByRole('tab', { name: 'Map' }).click();
   await captureWhenVisible(page, /no pin on the map/, 'directory-map');
-  await page
-    .getByRole('button', { name: /Library$/ })
-    .first()
-    .dispatchEvent('click');
+  await page.getByRole('radio', { name: 'Jobs' }).click();
+  await pressButton(page, /^Wake Technical Community College$/);
   await captureWhenVisible(page, 'Selected place', 'directory-map-selection');
   await pressButton(page, 'Back to all results');
   await pressButton(page, 'Show more of the list');
@@ -47,7 +45,7 @@ test('veteran filter, empty county and offline states', async ({ page }) => {
   await openDirectory(page, { role: 'veteran' });
   await page.getByRole('radio', { name: 'Housing' }).click();
   await captureWhenVisible(page, /places in Wake/, 'directory-veteran');
-  await pressButton(page, 'County, Wake');
+  await pressButton(page, 'Wake County, change');
   await pickCounty(page, 'Tyrrell');
   await captureWhenVisible(page, 'None listed in Tyrrell County', 'directory-empty');
   await pressButton(page, 'Clear filters');
@@ -55,7 +53,7 @@ test('veteran filter, empty county and offline states', async ({ page }) => {
   await captureWhenVisible(page, 'Saved copy', 'directory-saved-copy');
   await pressButton(page, /^Also serves/);
   await captureScreen(page, 'directory-serving-group');
-  await pressButton(page, 'County, Tyrrell');
+  await pressButton(page, 'Tyrrell County, change');
   await pickCounty(page, 'Dare');
   await captureWhenVisible(page, 'Open saved Wake County', 'directory-error');
 });
@@ -82,7 +80,7 @@ test('resource detail', async ({ page }) => {
   await getResourceRows(page).first().click();
   await captureWhenVisible(page, 'Tap to call', 'resource-detail');
   await pressButton(page, 'Add to plan');
-  await captureWhenVisible(page, 'First 72 hours', 'resource-add-to-plan');
+  await captureWhenVisible(page, 'Best fit', 'resource-add-to-plan');
   await pressButton(page, /You can replace one/);
   await captureWhenVisible(page, 'Replace one?', 'resource-replace');
   await pressButton(page, 'Close');

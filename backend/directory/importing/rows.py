@@ -7,7 +7,6 @@ from functools import partial
 from typing import Any
 
 from django.core.exceptions import ValidationError
-from django.core.validators import ProhibitNullCharactersValidator
 
 from core.categories import Category
 from core.counties import COUNTIES
@@ -17,6 +16,7 @@ from directory.validators import normalize_phone, validate_listing
 
 STATEWIDE = "statewide"
 _BOOLEANS = {"true": True, "yes": True, "1": True, "false": False, "no": False, "0": False}
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 _TIME_SUFFIX = r"(?:[ T]0?0:00(?::00)?)?"
 _ISO_DATE = re.compile(r"(?P<year>\d{4})[-/](?P<month>\d\d?)[-/](?P<day>\d\d?)" + _TIME_SUFFIX)
 US_DATE = re.compile(r"(?P<month>\d\d?)/(?P<day>\d\d?)/(?P<year>\d{4})" + _TIME_SUFFIX)
@@ -47,7 +47,7 @@ def _parse_boolean(text: str) -> bool:
 
 def _parse_coordinate(text: str) -> float | None:
     try:
-        return float(text.replace(",", ".")) if text else None
+        return float(text.replace(",", ".").replace("\N{MINUS SIGN}", "-")) if text else None
     except ValueError:
         raise ValidationError("Enter decimal degrees, such as 35.7796.") from None
 
@@ -69,7 +69,8 @@ def _parse_date(text: str) -> date | None:
 def _parse_text(column: str, text: str) -> str:
     """Apply the model field's own rules: required, maximum length, slug or URL format."""
     field: Any = Resource._meta.get_field(column)
-    ProhibitNullCharactersValidator()(text)
+    if _CONTROL_CHARACTER.search(text):
+        raise ValidationError("Remove the control characters.")
     if text or not field.blank:
         field.clean(text, None)
     return text

@@ -70,6 +70,7 @@ def test_one_invalid_row_imports_nothing(write_csv):
         ("name", ""),
         ("name", "x" * 201),
         ("name", "null\0byte"),
+        ("name", "\x1b[32mgreen"),
         ("resource_type", "castle"),
         ("categories", ""),
         ("categories", "housing|food"),
@@ -150,6 +151,12 @@ def test_spreadsheet_cell_formats_are_read(write_csv, column, text, expected):
     run_import(write_csv({column: text}))
 
     assert getattr(Resource.objects.get(), column) == expected
+
+
+def test_coordinates_with_a_decimal_comma_and_a_minus_sign_are_read(write_csv):
+    run_import(write_csv({"lat": "35,78", "lng": "\N{MINUS SIGN}78,64"}, delimiter=";"))
+
+    assert Resource.objects.values_list("lat", "lng").get() == (35.78, -78.64)
 
 
 def test_legacy_encoding_error_names_the_option(write_csv):

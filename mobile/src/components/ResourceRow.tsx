@@ -62,7 +62,7 @@ export function ResourceRow({
       <ScalePressable
         testID="resource-row"
         scale="row"
-        aria-label={joinLabels(resource.name, ...details, ...tags.map(({ label }) => label), note)}
+        aria-label={joinLabels(resource.name, ...details, note, ...tags.map(({ label }) => label))}
         onPress={() => onPress()}
         style={styles.summary}
       >

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Category } from '@/api/generated/schema';
 import { FilterChip } from '@/components/FilterChip';
@@ -21,6 +21,7 @@ import { ResultRow } from './ResultRow';
 import { useStyles } from './styles';
 import type { Directory } from './types';
 
+const MIN_WINDOW_HEIGHT_FOR_TWO_CHIP_ROWS = 720;
 const SHEET_HEADER_HEIGHT = 76;
 const MIDDLE_STOP_INDEX = 1;
 const MIDDLE_STOP_RATIO = 0.38;
@@ -43,6 +44,7 @@ export function DirectoryMap({ directory, onShowList }: DirectoryMapProps): Reac
   const { t } = useTranslation('directory');
   const styles = useStyles();
   const insets = useScreenInsets();
+  const hasTwoChipRows = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_TWO_CHIP_ROWS;
   const [areaHeight, setAreaHeight] = useState(0);
   const [chipsHeight, setChipsHeight] = useState(0);
   const [stopIndex, setStopIndex] = useState(MIDDLE_STOP_INDEX);
@@ -117,8 +119,13 @@ export function DirectoryMap({ directory, onShowList }: DirectoryMapProps): Reac
             />
           )}
           <CountyAndVeteranChips directory={directory} />
-          <CategoryChips directory={directory} />
+          {!hasTwoChipRows && <CategoryChips directory={directory} />}
         </ChipScroller>
+        {hasTwoChipRows && (
+          <ChipScroller>
+            <CategoryChips directory={directory} />
+          </ChipScroller>
+        )}
       </View>
       <DraggableSheet
         stopHeights={stopHeights}

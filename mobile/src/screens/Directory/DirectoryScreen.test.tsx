@@ -69,7 +69,7 @@ describe('county', () => {
   test('with permission, the position selects the county and gives distances', async () => {
     await openDirectory(createServices({ county: 'Durham' }, { permission: 'granted' }));
 
-    expect(await screen.findByRole('button', { name: /^Oak Clinic.*1\.4 mi/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Oak Clinic.*1\.4\smi/ })).toBeOnTheScreen();
   });
 
   test('a denied permission falls back to the picker', async () => {
@@ -96,11 +96,11 @@ describe('county', () => {
     const position = POSITIONS.wakeDurhamBoundary;
     await openDirectory(createServices({ county: 'Dare' }, { permission: 'granted', position }));
     await screen.findByText(/near a county line/);
-    expect(screen.getByRole('button', { name: 'County, Dare' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Dare County/ })).toBeOnTheScreen();
 
     await pressControl('button', 'Yes');
 
-    expect(screen.getByRole('button', { name: /^County, (Wake|Durham)/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^(Wake|Durham) County/ })).toBeOnTheScreen();
   });
 });
 
@@ -200,7 +200,7 @@ describe('search and offline use', () => {
     await openDirectory(services);
     await screen.findByText('Oak Clinic');
     await act(() => services.network.setOnline(false));
-    await pressControl('button', 'County, Wake');
+    await pressControl('button', /^Wake County/);
 
     await pressControl('radio', 'Alamance');
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
+import { HelpButton } from '@/components/HelpButton';
 import { IconTile } from '@/components/IconTile';
 import { CallReferralButton } from '@/components/ReferralCard';
 import { Text } from '@/components/Text';
@@ -40,6 +41,8 @@ export function EmptyResults({ directory }: { directory: Directory }): ReactElem
         />
         <CallReferralButton />
       </ButtonRow>
+      {/* The search may have missed words that describe a crisis. */}
+      {query.isSearch && <HelpButton />}
     </Card>
   );
 }

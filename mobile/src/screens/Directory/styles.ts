@@ -12,6 +12,7 @@ export const useStyles = createStyles(({ colors, radii, shadow, sizes, spacing }
   chipRow: { flexDirection: 'row', gap: spacing.sm },
   countRow: {
     justifyContent: 'space-between',
+    alignContent: 'center',
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.sm,
     paddingLeft: spacing.xs,
@@ -25,9 +26,16 @@ export const useStyles = createStyles(({ colors, radii, shadow, sizes, spacing }
     borderCurve: 'continuous',
     backgroundColor: colors.surfaceVariant,
   },
-  emptyCard: { gap: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.md },
+  emptyCard: { gap: spacing.md, marginTop: spacing.xs, marginBottom: spacing.md },
   emptySummary: { flexDirection: 'row', gap: spacing.md },
-  floatingChips: { position: 'absolute', top: 0, left: 0, right: 0, paddingVertical: spacing.sm },
+  floatingChips: {
+    gap: spacing.sm,
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingVertical: spacing.sm,
+  },
   sheet: {
     ...shadow,
     position: 'absolute',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Resource } from '@/api/generated/schema';
 import { type InfoItem, InfoList } from '@/components/InfoList';
-import { getSpokenPhone } from '@/domain/phone';
 import { useOpenLink } from '@/hooks/useOpenLink';
 
 function getHostname(url: string): string {
@@ -26,7 +25,6 @@ export function ContactList({ resource }: { resource: Resource }): ReactElement 
       icon: 'phone-outline',
       title: phone,
       description: t('detail.phone'),
-      'aria-label': t('detail.callNumber', { phone: getSpokenPhone(phone) }),
       onPress: () => call(phone),
     });
   }

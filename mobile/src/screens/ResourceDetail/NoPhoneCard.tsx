@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { PastelCard } from '@/components/PastelCard';
 import { CallReferralButton } from '@/components/ReferralCard';
 import { Text } from '@/components/Text';
-import { getSpokenPhone } from '@/domain/phone';
 import { findCoordinatedEntry, isShelterWithoutPhone } from '@/domain/resources';
 import { useOpenLink } from '@/hooks/useOpenLink';
 
@@ -29,7 +28,6 @@ export function NoPhoneCard({ resource }: { resource: Resource }): ReactElement 
           <Button
             icon="phone"
             label={t('detail.callNumber', { phone })}
-            aria-label={t('detail.callNumber', { phone: getSpokenPhone(phone) })}
             onPress={() => call(phone)}
           />
         </>

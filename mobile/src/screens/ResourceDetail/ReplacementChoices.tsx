@@ -30,7 +30,6 @@ export function ReplacementChoices({
             title={name}
             description={active ? typeLabel : t('resource.unavailable')}
             trailingIcon="swap-horizontal"
-            aria-label={t('addToPlan.replace', { name })}
             onPress={() => onSelect(id)}
           />
         ))}

@@ -48,7 +48,7 @@ test('a call that fails to start shows the number', async () => {
   services.links.openUrl.mockRejectedValue(new Error('no handler for tel:'));
   await openDetail(services);
 
-  await pressControl('button', /^Call 9 1 9/);
+  await pressControl('button', /^919-555-0100/);
 
   expect(await screen.findByText(/Dial 919-555-0100/)).toBeOnTheScreen();
 });
@@ -131,7 +131,7 @@ test('Add to plan replaces the chosen resource of a full step', async () => {
   await pressControl('button', 'Add to plan');
   await pressControl('button', /^Find a bed/);
 
-  await pressControl('button', 'Replace b');
+  await pressControl('button', /^b,/);
 
   await waitForStepResourceIds(services, ['a', 'c', RESOURCE_ID]);
 });

@@ -60,13 +60,26 @@ function StepChoice({
 }
 
 export function StepChoices({ plan, ...choiceProps }: StepChoicesProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['directory', 'common']);
   const styles = useStyles();
+  const isBestFit = ({ category, done }: Step): boolean =>
+    !done && choiceProps.resource.categories.includes(category);
+  const sections = groupStepsBySection(plan);
+  const groups = [
+    {
+      title: t('addToPlan.bestFit'),
+      steps: sections.flatMap(({ steps }) => steps).filter(isBestFit),
+    },
+    ...sections.map(({ key, steps }) => ({
+      title: t(`common:phases.${key}`),
+      steps: steps.filter((step) => !isBestFit(step)),
+    })),
+  ].filter(({ steps }) => steps.length > 0);
   return (
     <>
-      {groupStepsBySection(plan).map(({ key, steps }) => (
-        <View key={key} style={styles.group}>
-          <SectionHeader title={t(`phases.${key}`)} />
+      {groups.map(({ title, steps }) => (
+        <View key={title} style={styles.group}>
+          <SectionHeader title={title} />
           <RowGroup>
             {steps.map((step) => (
               <StepChoice key={step.id} step={step} {...choiceProps} />
