@@ -17,15 +17,16 @@ from generation.catalog.schema import (
 )
 from generation.resource_matching import CandidateResource, match_resources
 from generation.wording import add_actor, render_text
-from plans.models import Anchor, StepKind
-from plans.scheduler import StepTiming, TaskTiming
+from plans.models import Anchor, Phase, StepKind
+from plans.scheduler import StepTiming, TaskTiming, get_phase
 
 RIDE_NOTICE_DAYS = 2
+# Each text is completed with the destination of the visit.
 RIDE_TASKS = (
-    CatalogTask(text="Check the bus times for this visit", when=("bus",), by=Actor.EITHER),
-    CatalogTask(text="Line up a ride for this visit", when=("rides",), by=Actor.EITHER),
+    CatalogTask(text="Check the bus times to get to", when=("bus",), by=Actor.EITHER),
+    CatalogTask(text="Line up a ride to", when=("rides",), by=Actor.EITHER),
     CatalogTask(
-        text="Book a ride for this visit",
+        text="Book a ride to",
         when=("not car", "not bus", "not rides"),
         by=Actor.EITHER,
         how=Channel.CALL,
@@ -52,6 +53,11 @@ class CandidateStep:
     @property
     def key(self) -> str:
         return self.entry.key
+
+    @property
+    def phase(self) -> Phase:
+        """The phase before scheduling, which can move a step into the next one."""
+        return Phase.H72 if self.timing.is_before_release else get_phase(self.timing.day_offset)
 
 
 def select_candidates(
@@ -107,7 +113,7 @@ def build_candidate(
     return CandidateStep(
         entry=entry,
         title=entry.helper_title if is_third_person and entry.helper_title else render(entry.title),
-        description=render("\n\n".join(paragraphs)),
+        description="\n\n".join(map(render, paragraphs)),
         tasks=tuple(
             CandidateTask(
                 title=add_actor(
@@ -144,6 +150,8 @@ def get_anchor_and_offset(entry: CatalogStep, flags: frozenset[str]) -> tuple[An
             return Anchor.CREATION, entry.days_from_today
         if entry.days_before_release is not None:
             return Anchor.RELEASE, -entry.days_before_release
+    if "long_ago" in flags and entry.day_if_long_ago is not None:
+        return Anchor.RELEASE, entry.day_if_long_ago
     return Anchor.RELEASE, entry.day
 
 
@@ -177,7 +185,9 @@ def insert_ride_task(tasks: list[CatalogTask], flags: frozenset[str]) -> list[Ca
             delay = ride_day + RIDE_NOTICE_DAYS - task.day
             return [
                 *tasks[:index],
-                ride_task.model_copy(update={"day": ride_day}),
+                ride_task.model_copy(
+                    update={"text": f"{ride_task.text} {task.to}", "day": ride_day}
+                ),
                 *(later.model_copy(update={"day": later.day + delay}) for later in tasks[index:]),
             ]
     return tasks

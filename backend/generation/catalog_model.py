@@ -4,7 +4,7 @@ from generation.step_selection import MAX_STEP_COUNT, TYPICAL_MAX_STEP_COUNT, St
 from plans.models import Planner
 
 # Low-priority steps only round out a short plan.
-FILLER_MAX_STEP_COUNT = TYPICAL_MAX_STEP_COUNT - 5
+LOW_PRIORITY_MAX_STEP_COUNT = TYPICAL_MAX_STEP_COUNT - 5
 
 
 class CatalogPlanModel:
@@ -17,7 +17,7 @@ class CatalogPlanModel:
         selection.cover_needs_and_phases(request.answers.needs, preferred_steps=())
         for priority, max_count in (
             (Priority.HIGH, MAX_STEP_COUNT),
-            (Priority.LOW, FILLER_MAX_STEP_COUNT),
+            (Priority.LOW, LOW_PRIORITY_MAX_STEP_COUNT),
         ):
             steps = [step for step in request.candidates if step.entry.priority == priority]
             selection.add_steps(steps, max_count=max_count)

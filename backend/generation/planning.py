@@ -12,8 +12,8 @@ from generation.catalog.loader import load_catalog
 from generation.plan_model import PlanModel, PlanRequest
 from generation.reply_checks import check_reply
 from generation.resource_matching import get_county_resources
-from plans.models import Anchor, GenerationStage, Phase, Planner, StepKind
-from plans.scheduler import Scheduler, StepSchedule
+from plans.models import GenerationStage, Phase, Planner, StepKind
+from plans.scheduler import Scheduler, StepSchedule, sort_topologically
 
 
 def build_plan(
@@ -55,34 +55,21 @@ def schedule_steps(
     steps: Sequence[CandidateStep], *, release_date: date, today: date
 ) -> tuple[StepBlueprint, ...]:
     scheduler = Scheduler(release_date=release_date, created_on=today, today=today)
-    scheduled = [
-        (step, scheduler.schedule_step(step.timing)) for step in sort_for_scheduling(steps)
-    ]
-    scheduled.sort(key=lambda pair: get_display_rank(*pair))
-    return tuple(
-        build_step(step, schedule, order) for order, (step, schedule) in enumerate(scheduled)
-    )
+    schedules = scheduler.schedule_steps(step.timing for step in steps)
 
-
-def sort_for_scheduling(steps: Sequence[CandidateStep]) -> list[CandidateStep]:
-    """Safety and legal steps in catalog order, then the rest by day; prerequisites come first."""
+    # Ties keep the catalog's order for safety and legal steps, and the planner's for the rest.
     steps_by_key = {step.key: step for step in steps}
-    ordered: dict[str, CandidateStep] = {}
-
-    def add_step(step: CandidateStep) -> None:
-        for key in step.entry.prerequisites:
-            if key in steps_by_key:
-                add_step(steps_by_key[key])
-        ordered.setdefault(step.key, step)
-
-    for entry in load_catalog().steps:
-        if entry.kind != StepKind.ROUTINE and entry.key in steps_by_key:
-            add_step(steps_by_key[entry.key])
-    for step in sorted(
-        steps, key=lambda s: (s.timing.anchor != Anchor.CREATION, s.timing.day_offset)
-    ):
-        add_step(step)
-    return list(ordered.values())
+    fixed_keys = [entry.key for entry in load_catalog().steps if entry.kind != StepKind.ROUTINE]
+    timings = sort_topologically(
+        steps_by_key[key].timing for key in [*fixed_keys, *steps_by_key] if key in steps_by_key
+    )
+    sorted_steps = sorted(
+        (steps_by_key[timing.key] for timing in timings),
+        key=lambda step: get_display_rank(step, schedules[step.key]),
+    )
+    return tuple(
+        build_step(step, schedules[step.key], order) for order, step in enumerate(sorted_steps)
+    )
 
 
 def get_display_rank(step: CandidateStep, schedule: StepSchedule) -> tuple[int, bool, bool, date]:

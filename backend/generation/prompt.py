@@ -56,10 +56,10 @@ def render_prompt(request: PlanRequest, resource_count: int) -> Prompt:
                 "priority": step.entry.priority.value,
                 "kind": step.entry.kind.value,
                 "day": step.timing.day_offset,
-                "day_range": get_day_range(step),
-                "resource_ids": [
-                    request.resource_ids[resource] for resource in step.resources[:resource_count]
-                ],
+                "day_range": "{}..{}".format(*get_day_range(step)),
+                "resource_ids": ",".join(
+                    str(request.resource_ids[item]) for item in step.resources[:resource_count]
+                ),
             }
             for step_id, step in request.steps_by_id.items()
         ],

@@ -46,11 +46,9 @@ def check_reply(reply: PlanReply, request: PlanRequest) -> CheckedPlan:
     selection.add_steps(chosen_steps, max_count=MAX_STEP_COUNT)
     selection.add_steps(rank_by_priority(request.candidates), max_count=MIN_STEP_COUNT)
 
-    title = filter_sentences(
-        reply.title, answers=answers, max_length=MAX_TITLE_LENGTH, is_public=True
-    )
+    title = filter_sentences(reply.title, answers=answers, max_length=MAX_TITLE_LENGTH)
     introduction = filter_sentences(
-        reply.summary, answers=answers, max_length=MAX_INTRODUCTION_LENGTH, is_public=True
+        reply.summary, answers=answers, max_length=MAX_INTRODUCTION_LENGTH
     )
     return CheckedPlan(
         title=title or get_default_title(answers),
@@ -76,7 +74,13 @@ def apply_choice(
     first_day, last_day = get_day_range(step)
     if first_day <= choice.day <= last_day:
         step = set_day_offset(step, choice.day)
-    if note := filter_sentences(choice.note, answers=request.answers, max_length=MAX_NOTE_LENGTH):
+    note = filter_sentences(
+        choice.note,
+        answers=request.answers,
+        max_length=MAX_NOTE_LENGTH,
+        category=step.entry.category,
+    )
+    if note:
         step = replace(step, description=f"{note}\n\n{step.description}")
     return step
 
@@ -88,8 +92,8 @@ def get_day_range(step: CandidateStep) -> tuple[int, int]:
         return day_offset, day_offset
     if day_offset < 0:
         return 2 * day_offset, day_offset
-    if step.timing.is_before_release or step.entry.phase == Phase.H72:
+    if step.phase == Phase.H72:
         return 0, day_offset
-    first_day, last_day = PHASE_DAY_RANGES[step.entry.phase]
+    first_day, last_day = PHASE_DAY_RANGES[step.phase]
     duration = step.timing.tasks[-1].day_offset
     return first_day, max(day_offset, last_day - duration - PHASE_MARGIN_DAYS)

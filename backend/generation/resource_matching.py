@@ -15,10 +15,13 @@ MAX_TYPE_RESOURCE_COUNT = 3
 JUSTICE_PATTERN = re.compile(r"prison|jail|criminal|re-?entry|probation|expun|offense|record clear")
 FAMILY_ONLY_PATTERN = re.compile(r"families with children|women (and|with) (children|families)")
 # The assessment does not ask about these, so such a resource ranks below an open one.
-RESTRICTION_PATTERN = re.compile(r"\b(men|women|male|christian|seasonal|referral|disability|dwi)\b")
+RESTRICTION_PATTERN = re.compile(
+    r"\b(men|women|male|maternal|christian|seasonal|referral|disability|dwi)\b"
+)
 
 
-@dataclass(frozen=True, kw_only=True)
+# Compared by identity: each query row becomes one instance.
+@dataclass(frozen=True, kw_only=True, eq=False)
 class CandidateResource:
     id: str
     key: str
@@ -93,7 +96,11 @@ def find_rule_matches(
     matches_by_contact: dict[str, CandidateResource] = {}
     for resource in sorted(matches, key=get_rank):
         matches_by_contact.setdefault(resource.phone or resource.id, resource)
-    return list(matches_by_contact.values())
+    # One branch of each organization ranks before a second branch of any.
+    branches_by_organization: dict[str, list[CandidateResource]] = {}
+    for resource in matches_by_contact.values():
+        branches_by_organization.setdefault(resource.name.split(" - ")[0], []).append(resource)
+    return sorted(interleave(branches_by_organization.values()), key=lambda item: not item.phone)
 
 
 def contains_any(resource: CandidateResource, words: Iterable[str]) -> bool:

@@ -12,10 +12,6 @@ TYPICAL_MAX_STEP_COUNT = 25
 MAX_STEP_COUNT = 35
 
 
-def get_nominal_phase(step: CandidateStep) -> Phase:
-    return Phase.H72 if step.timing.is_before_release else step.entry.phase
-
-
 class StepSelection:
     """A growing set of steps that always holds the required ones and every prerequisite."""
 
@@ -39,7 +35,7 @@ class StepSelection:
         for need in sorted(needs):
             self._add_first([step for step in ranked_steps if need in step.entry.needs])
         for phase in Phase:
-            self._add_first([step for step in ranked_steps if get_nominal_phase(step) == phase])
+            self._add_first([step for step in ranked_steps if step.phase == phase])
 
     def _add_first(self, steps: Sequence[CandidateStep]) -> None:
         if steps and not any(step.key in self.steps_by_key for step in steps):

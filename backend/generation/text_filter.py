@@ -4,6 +4,7 @@ import re
 import unicodedata
 
 from assessments.answers import AssessmentAnswers
+from core.categories import Category
 
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.!?])\s+")
 WORD_PATTERN = re.compile(r"[a-z]+")
@@ -28,14 +29,20 @@ RESERVED_TOPIC_PATTERN = re.compile(
     r"|behind bars|drug|drunk|theft|steal|stole|assault|sex)",
     re.IGNORECASE,
 )
-# The title and summary show on a shared phone, and in a PDF that leaves a category out.
-SENSITIVE_NEED_PATTERN = re.compile(
-    r"\b(recover|sober|sobriety|addict|substance|alcohol|opioid|overdose|rehab|treatment|clean\b"
-    r"|health|mental|therap|counsel|doctor|clinic|medicaid|disab|homeless|shelter|hous(e|ing)"
-    r"|legal|lawyer|record|second chance|fresh start|freedom|getting out|coming home"
-    r"|debt|credit|food|benefit|child|kids?\b)",
-    re.IGNORECASE,
-)
+# A need may be named only inside a step of its own category: the title shows on a shared phone,
+# and the user can leave a category out of the PDF.
+SENSITIVE_NEED_PATTERNS = {
+    category: re.compile(rf"\b({words})", re.IGNORECASE)
+    for category, words in {
+        Category.RECOVERY: r"recover|sober|sobriety|addict|substance|alcohol|opioid|overdose|rehab"
+        r"|treatment|relapse|craving|clean\b",
+        Category.HEALTH: r"health|mental|therap|counsel|doctor|clinic|medicaid|disab|depress|ptsd",
+        Category.HOUSING: r"homeless|shelter|hous(e|ing)|place to (stay|live|sleep)",
+        Category.LEGAL: r"legal|lawyer|record|second chance|fresh start|freedom|getting out"
+        r"|coming home|child|kids?\b",
+        Category.FINANCIAL: r"debt|credit|food|benefit",
+    }.items()
+}
 COMMON_WORDS = frozenset(
     WORD_PATTERN.findall(
         "and are but can for from had has have not one says that the this two was were will with "
@@ -45,9 +52,12 @@ COMMON_WORDS = frozenset(
 
 
 def filter_sentences(
-    text: str, *, answers: AssessmentAnswers, max_length: int, is_public: bool = False
+    text: str, *, answers: AssessmentAnswers, max_length: int, category: Category | None = None
 ) -> str:
-    """Returns the acceptable sentences of text that fit within max_length characters."""
+    """Returns the acceptable sentences of text that fit within max_length characters.
+
+    category is that of the step that shows the text, or None for the plan's title and summary.
+    """
     conviction_stems = get_stems(answers.conviction_type)
     result = ""
     for sentence in SENTENCE_BOUNDARY_PATTERN.split(normalize_text(text)):
@@ -57,11 +67,18 @@ def filter_sentences(
             and PLAIN_TEXT_PATTERN.fullmatch(sentence)
             and not CONTACT_PATTERN.search(sentence)
             and not RESERVED_TOPIC_PATTERN.search(sentence)
-            and not (is_public and SENSITIVE_NEED_PATTERN.search(sentence))
+            and not names_other_need(sentence, category)
             and conviction_stems.isdisjoint(get_stems(sentence))
         ):
             result = extended
     return result
+
+
+def names_other_need(sentence: str, category: Category | None) -> bool:
+    return any(
+        need != category and pattern.search(sentence)
+        for need, pattern in SENSITIVE_NEED_PATTERNS.items()
+    )
 
 
 def normalize_text(text: str) -> str:

@@ -1,6 +1,7 @@
 """Renders catalog text for the reader of one plan."""
 
 import re
+from functools import cache
 
 from assessments.answers import AssessmentAnswers, SubjectType
 from generation.catalog.loader import load_catalog
@@ -22,7 +23,9 @@ STANDING_NOTICE = (
 )
 
 
+@cache
 def render_text(text: str, *, is_third_person: bool) -> str:
+    """Takes catalog text only: the cache is unbounded, and text is a format string."""
     if is_third_person:
         text = SECOND_PERSON_PATTERN.sub(replace_pronoun, text)
     phones = {key: line.phone for key, line in load_catalog().phone_lines.items()}

@@ -54,8 +54,24 @@ def get_phase(day_offset: int) -> Phase:
     )
 
 
+def sort_topologically(steps: Iterable[StepTiming]) -> list[StepTiming]:
+    """Keeps the given order, except that each step's prerequisites move ahead of it."""
+    steps_by_key = {step.key: step for step in steps}
+    sorted_steps: dict[str, StepTiming] = {}
+
+    def add_step(step: StepTiming) -> None:
+        for key in step.prerequisite_keys:
+            if key in steps_by_key:
+                add_step(steps_by_key[key])
+        sorted_steps.setdefault(step.key, step)
+
+    for step in steps_by_key.values():
+        add_step(step)
+    return list(sorted_steps.values())
+
+
 class Scheduler:
-    """Schedules one plan. Pass each step after its prerequisites; earlier steps get first pick."""
+    """Schedules one plan, and tracks how many routine tasks each day holds."""
 
     def __init__(self, *, release_date: date, created_on: date, today: date) -> None:
         self._release_date = release_date
@@ -69,7 +85,14 @@ class Scheduler:
         """Counts routine tasks that keep their dates against the daily limit."""
         self._routine_task_counts.update(dates)
 
-    def schedule_step(self, step: StepTiming) -> StepSchedule:
+    def schedule_steps(self, steps: Iterable[StepTiming]) -> dict[str, StepSchedule]:
+        """Returns each step's schedule by key. The result does not depend on the order of steps."""
+        ranked_steps = sorted(
+            steps, key=lambda step: (step.anchor != Anchor.CREATION, step.day_offset, step.key)
+        )
+        return {step.key: self._schedule_step(step) for step in sort_topologically(ranked_steps)}
+
+    def _schedule_step(self, step: StepTiming) -> StepSchedule:
         last_date = self._get_last_date(step)
         earliest_date = self._get_earliest_date(step, last_date)
         task_date = self._get_anchor_date(step) + timedelta(days=step.day_offset)

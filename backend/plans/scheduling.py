@@ -1,12 +1,12 @@
 """Moves a saved plan to a new release date."""
 
-from datetime import date, timedelta
+from datetime import date
 
 from django.db import transaction
 from django.utils import timezone
 
 from plans.models import Anchor, Plan, Step, StepKind, Task
-from plans.scheduler import Scheduler, StepTiming, TaskTiming
+from plans.scheduler import Scheduler, StepSchedule, StepTiming, TaskTiming
 
 
 @transaction.atomic
@@ -19,13 +19,16 @@ def reschedule_plan(*, plan: Plan, release_date: date, today: date) -> None:
         release_date=release_date, created_on=timezone.localdate(plan.created_at), today=today
     )
     steps = []
-    for step in plan.steps.filter(done=False).order_by("order").prefetch_related("tasks"):
+    for step in plan.steps.filter(done=False).prefetch_related("tasks"):
         if is_movable(step, release_date):
             steps.append(step)
         elif step.kind == StepKind.ROUTINE:
             scheduler.reserve_dates(task.due_date for task in get_open_tasks(step))
 
-    tasks = [task for step in steps for task in move_step(step, scheduler, today)]
+    schedules = scheduler.schedule_steps(map(get_timing, steps))
+    for step in steps:
+        apply_schedule(step, schedules[step.catalog_entry["key"]], today)
+    tasks = [task for step in steps for task in get_open_tasks(step)]
     Step.objects.bulk_update(steps, ["due_date"])
     Task.objects.bulk_update(tasks, ["due_date"])
 
@@ -43,34 +46,36 @@ def get_open_tasks(step: Step) -> list[Task]:
     return sorted((task for task in step.tasks.all() if not task.done), key=lambda task: task.order)
 
 
-def move_step(step: Step, scheduler: Scheduler, today: date) -> list[Task]:
-    """Sets the due dates of step and of its open tasks, without saving. Returns those tasks."""
-    open_tasks = get_open_tasks(step)
-    catalog_tasks = [task for task in open_tasks if task.day_offset is not None]
-    first_offset = min((task.day_offset or 0 for task in catalog_tasks), default=0)
-    schedule = scheduler.schedule_step(
-        StepTiming(
-            key=step.catalog_entry["key"],
-            kind=StepKind(step.kind),
-            anchor=Anchor(step.anchor),
-            day_offset=step.day_offset + first_offset,
-            deadline_offset=step.deadline_offset,
-            is_before_release=step.is_before_release,
-            prerequisite_keys=tuple(step.catalog_entry["prerequisiteKeys"]),
-            tasks=tuple(
-                TaskTiming(
-                    day_offset=(task.day_offset or 0) - first_offset,
-                    needs_business_day=task.needs_business_day,
-                )
-                for task in catalog_tasks
-            ),
-        )
+def get_timing(step: Step) -> StepTiming:
+    """Returns the timing of the open catalog tasks of step."""
+    tasks = [
+        (task, task.day_offset) for task in get_open_tasks(step) if task.day_offset is not None
+    ]
+    first_offset = min((day_offset for _, day_offset in tasks), default=0)
+    return StepTiming(
+        key=step.catalog_entry["key"],
+        kind=StepKind(step.kind),
+        anchor=Anchor(step.anchor),
+        day_offset=step.day_offset + first_offset,
+        deadline_offset=step.deadline_offset,
+        is_before_release=step.is_before_release,
+        prerequisite_keys=tuple(step.catalog_entry["prerequisiteKeys"]),
+        tasks=tuple(
+            TaskTiming(
+                day_offset=day_offset - first_offset, needs_business_day=task.needs_business_day
+            )
+            for task, day_offset in tasks
+        ),
     )
-    shift: timedelta = schedule.due_date - step.due_date
+
+
+def apply_schedule(step: Step, schedule: StepSchedule, today: date) -> None:
+    """A task that the user added moves by as many days as its step."""
+    shift = schedule.due_date - step.due_date
     step.due_date = schedule.due_date
-    for task, due_date in zip(catalog_tasks, schedule.task_dates, strict=True):
-        task.due_date = due_date
-    for task in open_tasks:
-        if task.day_offset is None and shift:
+    task_dates = iter(schedule.task_dates)
+    for task in get_open_tasks(step):
+        if task.day_offset is not None:
+            task.due_date = next(task_dates)
+        elif shift:
             task.due_date = max(task.due_date + shift, today)
-    return open_tasks

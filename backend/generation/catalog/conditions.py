@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterable
 from datetime import date
+from functools import cache
 
 from assessments.answers import (
     AssessmentAnswers,
@@ -79,6 +80,7 @@ def get_flags(answers: AssessmentAnswers, today: date) -> frozenset[str]:
     )
 
 
+@cache
 def parse_clause(clause: str) -> list[tuple[str, bool]]:
     """Parses "a or not b" into [("a", True), ("b", False)]."""
     return [

@@ -11,7 +11,7 @@ job_approval:
 voter_form:
   when: [incarceration]
   text: >-
-    This office may offer a voter form. No one should sign it until any felony sentence is
+    If this office offers a voter form, you should not sign it until any felony sentence is
     fully over. Not sure? Ask the county elections board first.
 may_have_document:
   when: [documents_unknown]

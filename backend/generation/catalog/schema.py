@@ -2,6 +2,7 @@
 
 from datetime import date
 from enum import StrEnum
+from string import Formatter
 from typing import Annotated, Any, Self
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, HttpUrl, model_validator
@@ -26,6 +27,8 @@ class Priority(StrEnum):
     REQUIRED = "required"
     HIGH = "high"
     LOW = "low"
+    # Used only to reach the minimum step count or to fill an empty phase.
+    FILLER = "filler"
 
 
 class Actor(StrEnum):
@@ -69,6 +72,14 @@ class CatalogTask(ConditionalText):
     how: Channel = Channel.PAPER
     by: Actor = Actor.SUBJECT
     day: int = Field(default=0, ge=0, le=60)
+    # The destination of a visit, named in the task that arranges the ride.
+    to: str | None = None
+
+    @model_validator(mode="after")
+    def validate_destination(self) -> Self:
+        if (self.how == Channel.VISIT) != (self.to is not None):
+            raise ValueError(f"`to` is required for how=visit only, got how={self.how}")
+        return self
 
 
 class ResourceRule(CatalogModel):
@@ -102,6 +113,7 @@ class CatalogStep(CatalogModel):
     category: Category
     phase: Phase
     day: int = Field(default=0, ge=0, le=180)
+    day_if_long_ago: int | None = Field(default=None, ge=0, le=180)
     days_before_release: int | None = Field(default=None, ge=1, le=400)
     days_from_today: int | None = Field(default=None, ge=0, le=30)
     deadline_day: int | None = None
@@ -164,6 +176,7 @@ class Catalog(CatalogModel):
                 raise ValueError(f"{step.key}: unknown fallback_line {step.fallback_line!r}")
             if unknown_keys := set(step.notices) - set(self.notices):
                 raise ValueError(f"{step.key}: unknown notices {sorted(unknown_keys)}")
+            self.validate_placeholders(step)
             for key in step.prerequisites:
                 if key not in earlier_steps:
                     raise ValueError(f"{step.key}: prerequisite {key!r} must be defined earlier")
@@ -172,3 +185,10 @@ class Catalog(CatalogModel):
                     raise ValueError(f"{step.key}: prerequisite {key!r} must not be routine")
             earlier_steps[step.key] = step
         return self
+
+    def validate_placeholders(self, step: CatalogStep) -> None:
+        parts = [*step.description, *step.tasks, *(self.notices[key] for key in step.notices)]
+        for text in (step.title, step.bring, step.ask, *(part.text for part in parts)):
+            for _, name, _, _ in Formatter().parse(text):
+                if name is not None and name != "you" and name not in self.phone_lines:
+                    raise ValueError(f"{step.key}: unknown placeholder {name!r}")

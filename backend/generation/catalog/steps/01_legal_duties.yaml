@@ -18,7 +18,7 @@
   bring: your release papers and any ID.
   ask: where and when to report, and what to do if a ride falls through.
   tasks:
-    - {text: "Find the time and place to report on your papers"}
+    - {text: "Check your papers for when and where to report"}
     - {text: "Report where and when your papers say", how: errand, when: [first_day_ahead]}
     - {text: "Call your officer to confirm when to report next", how: anytime_call, when: [not first_day_ahead]}
     - {text: "Write down your officer's name, number and next meeting"}
@@ -37,10 +37,10 @@
   title: Check whether you must register
   description:
     - Check whether you must register. Not sure? Ask your officer or the sheriff today.
-    - Every plan has this step. It says nothing about your case.
+    - Everyone who has been inside gets this step. It says nothing about your case.
     - >-
       People on the sex offender registry must go to the sheriff in person within 3 business days
-      of release. The same goes after a move. Missing it on purpose is a felony. Think the date has
+      of release. The same goes after a move, and a new county has its own step. Missing it on purpose is a felony. Think the date has
       passed? Call today.
   bring: your release papers and the address where you will sleep.
   ask: if this applies. If so, ask how to do it with no home, and if a new email or app account must be reported.
@@ -67,8 +67,8 @@
   bring: your written rules and a pen.
   ask: about curfew, leaving the county, searches, drug tests, CBD and fees.
   tasks:
-    - {text: "Ask the case manager whether you will be supervised", how: staff, when: [before_release, supervision_unknown]}
-    - {text: "Ask the case manager for your rules in writing", how: staff, when: [before_release]}
+    - {text: "Ask the facility case manager whether you will be supervised", how: staff, when: [before_release, not weeks_ahead, supervision_unknown]}
+    - {text: "Ask the facility case manager for your rules in writing", how: staff, when: [before_release]}
     - {text: "Ask staff where to report and who provides the ride", how: staff, when: [before_release]}
     - {text: "Read each rule and circle any that is not clear"}
     - {text: "Ask your officer about the rules you circled", how: call, when: [not before_release]}
@@ -87,9 +87,9 @@
   helper_title: Go over the gun rule with them
   description:
     - After a felony, having a gun is a new felony. Someone else's gun can count too, if you have control of it.
-    - Other gun bans may apply with no felony. Only a lawyer can say what applies to {you}.
+    - No felony? Ask a lawyer if any other gun ban applies to {you}.
   bring: your court papers, if you talk to a lawyer.
-  ask: a lawyer about bullets, and about bans tied to domestic violence or open charges.
+  ask: if bullets count, and if a domestic violence case or an open charge brings its own ban.
   tasks:
     - {text: "Ask if there is a gun in any home or car you will use", by: either}
     - {text: "If there is one, ask its owner to move it out first", by: either}
@@ -113,7 +113,7 @@
     - If your whole sentence is finished, you can register again. A misdemeanor does not take away the right to vote.
     - Anyone who owes fines or is not a U.S. citizen should ask the elections board before signing.
   bring: any paper that shows when your sentence ends.
-  ask: the county elections board if your rights are back.
+  ask: if your right to vote is back. The county elections board can tell {you}.
   tasks:
     - {text: "Look on your papers for the date your sentence ends"}
     - {text: "Not sure? Hold off on any voter form until you ask"}
@@ -138,7 +138,7 @@
       should ask the elections board first.
     - "Health: Naloxone can reverse an opioid overdose, and it needs no prescription. If you take medicine, get refills before it runs out."
   bring: any paper that shows your sentence ended.
-  ask: a lawyer about any rule that is not clear.
+  ask: which of these still apply. A lawyer can tell {you}.
   tasks:
     - {text: "Read the list and note any question"}
     - {text: "Find the paper that shows when your sentence ends or ended"}

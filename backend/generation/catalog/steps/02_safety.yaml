@@ -30,9 +30,9 @@
   title: Make sure no medicine runs out
   description:
     - {when: [no_medication], text: "You take no medicine now, so this is a quick check that nothing was missed."}
-    - {when: [not no_medication], text: "People may leave with just 30 days of medicine and no doctor visit set up. Some get less."}
+    - {when: [not no_medication], text: "People may leave with just 30 days of medicine and no doctor visit set up. Ask how much there will be."}
     - {when: [not no_medication], text: "Talk to a doctor or nurse before any change to your medicine."}
-    - A copy of your health records helps the next doctor. A signed copy may also help {you} get a Social Security card.
+    - A copy of your health records helps the next doctor. A certified copy may also help {you} get a Social Security card.
   bring: a list of any medicine you take or were told to take.
   ask: how many days of medicine there are, when the next dose is due, and who can refill it.
   tasks:
@@ -42,7 +42,9 @@
     - {text: "Call a health center to set up a refill", how: call, by: either, when: [not before_release, not no_medication]}
     - {text: "Check your papers for any medicine or follow-up visit", when: [not before_release, no_medication]}
     - {text: "Write down a health center to call if you get sick", when: [not before_release, no_medication]}
-  resources: [reentry_health, community_health_center]
+  resources:
+    - reentry_health
+    - {type: community_health_center, without_words: [dental, pharmacy, behavioral]}
   source_url: https://www.ncmedicaljournal.com/content/80/6/377
   reviewed_on: 2027-01-10
 
@@ -52,7 +54,7 @@
   kind: safety
   category: recovery
   phase: h72
-  days_before_release: 75
+  days_before_release: 74
   title: Line up treatment before release
   description:
     - Treatment works best with no gap. The time to set it up is before the first day out.
@@ -92,22 +94,23 @@
   reviewed_on: 2027-01-10
 
 - key: find_shelter_now
-  when: [unhoused, not before_release, military or not first_day_ahead]
+  when: [not housed, unhoused or recent, not before_release, military or not first_day_ahead]
   priority: required
   kind: safety
   category: housing
   phase: h72
   title: Find a safe bed for tonight
   description:
+    - {when: [not unhoused], text: "If you have a safe place to stay, check off this step."}
     - Call 211 at any hour. The homeless help line can refer {you} to a shelter, but it cannot promise a bed. Call early, and have a second choice.
-    - Say where you slept last night. It can change what help you are offered.
+    - Say where you slept last night. It can change which programs are open to {you}.
   notices: [address_approval, location_rules]
   bring: any ID and your medicine, if you take any.
   ask: if there is a bed tonight, what time to come, and what ID is needed.
   tasks:
     - {text: "Call 211 and ask about a bed for tonight", how: anytime_call, by: either}
     - {text: "Ask your officer to OK the address", how: anytime_call, when: [supervised]}
-    - {text: "Call the homeless help line to get on its list", how: call, by: either}
+    - {text: "Call the homeless help line, or leave it a message", how: anytime_call, by: either}
   resources: [coordinated_entry, emergency_shelter, homeless_services]
   source_url: https://ncceh.org/bos/coordinatedentry
   reviewed_on: 2027-01-10
@@ -124,9 +127,10 @@
     - Feeling low or in crisis? Call or text 988. For Spanish, call and press 2.
     - {when: [veteran], text: "Veterans can call 988 and press 1, or text 838255. There is no need to be signed up with VA."}
     - For food, a bed or other local help, call 211. To talk with someone who has been there, call {warmline}.
+    - {when: [incarceration, before_release], text: "While inside, you should tell staff right away if you feel unsafe or think of hurting yourself."}
     - Not safe at home? Call {domestic_violence}.
   bring: a pen and a card that fits in a pocket.
-  ask: someone you trust to be the first person you call on a hard day.
+  ask: if someone you trust will be the first person you call on a hard day.
   tasks:
     - {text: "Write 911, 988 and 211 on a card", by: either}
     - {text: "Add the number of one person you trust", by: either}

@@ -1,5 +1,5 @@
 - key: agree_on_plan
-  when: [not for_self]
+  when: [for_loved_one]
   priority: high
   category: legal
   phase: h72
@@ -8,7 +8,7 @@
   title: Talk over this plan with them
   description:
     - It is their plan, so ask what matters most to them. Get their OK before you share their details with any office.
-    - {when: [incarceration, weeks_ahead, for_loved_one], text: "To visit, they start the visitor form from inside. Each visit needs an appointment."}
+    - {when: [incarceration, weeks_ahead], text: "To visit, they start the visitor form from inside. Each visit needs an appointment."}
     - {when: [incarceration, before_release], text: "Never bring or send a phone to someone inside. That is a felony for both of you."}
   bring: a printed copy of this plan.
   ask: which steps they want your help with.
@@ -31,9 +31,9 @@
   description:
     - After a felony, a gun in the home can lead to a new charge, even if it is yours.
     - If you rent, ask your landlord before anyone moves in. Ask if it could affect your lease or any help you get with rent.
-    - {when: [supervised], text: "An officer may need to see the home first. Do not count on a yes until you hear it."}
+    - {when: [supervised], text: "Ask if an officer must see the home first. Do not count on a yes until you hear it."}
   bring: your lease, if you rent.
-  ask: the landlord what it takes to add someone to the home.
+  ask: what it takes to add someone to the lease.
   tasks:
     - {text: "Ask the landlord before they move in", by: helper}
     - {text: "Ask the probation office if it needs to see the home", how: call, by: helper, day: 2, when: [supervised]}
@@ -54,21 +54,23 @@
   addresses_helper: true
   title: Confirm who picks them up
   description:
-    - Times can change, so call the facility before anyone sets out.
-    - {when: [supervised], text: "An officer may be the one who drives them. Ask before you make other plans."}
+    - Plans can change, so call the facility before anyone sets out.
+    - {when: [supervised], text: "Ask if an officer will drive them, before you make other plans."}
     - {when: [not car], text: "Do not count on a county van for that day unless it is already booked."}
+    - After a felony, a gun in the car or home can lead to a new charge. Take any gun out first.
   bring: their full name and their prison or jail number.
   ask: what time they get out, who provides the ride, and where the first stop is.
   tasks:
     - {text: "Call the facility to confirm the time and the pickup", how: anytime_call, by: helper}
     - {text: "Line up a backup driver", by: helper}
+    - {text: "Call 211 now to ask where they can sleep the first night", how: anytime_call, by: helper, when: [not housed]}
     - {text: "Pack clothes, a snack and the help numbers", by: helper}
   fallback_line: transition_services
   source_url: https://www.dac.nc.gov/divisions-and-sections/rehabilitation-and-reentry/transition-services
   reviewed_on: 2027-01-10
 
 - key: order_birth_certificate_early
-  when: [for_loved_one, weeks_ahead, not has_birth_certificate]
+  when: [incarceration or not documents_unknown, for_loved_one, weeks_ahead, not has_birth_certificate]
   priority: required
   category: legal
   phase: h72
@@ -102,7 +104,7 @@
     - Helping someone through a big change is a lot of work. It is OK to say what you can and cannot do.
     - The Peer Warmline is open day and night at {warmline}.
   bring: a list of what you help with each week.
-  ask: a friend or relative to take one thing off that list.
+  ask: if a friend or relative can take one thing off that list.
   tasks:
     - {text: "Tell them what you can help with, and what you cannot", by: helper}
     - {text: "Ask one other person to share the rides or calls", by: helper, day: 2}

@@ -11,13 +11,13 @@
   description:
     - >-
       This should not wait. A court can end a parent's rights after six months of staying away on
-      purpose. It can also do so after a year in foster care without enough progress.
-    - Contact your children only if no court order forbids it. Breaking a protective order is a crime.
+      purpose. It can also do so if a child is in foster care for over a year without enough progress.
+    - You should contact your children only if no court order forbids it. Knowingly breaking a protective order is a crime.
     - In a neglect case, a parent who cannot pay gets a lawyer.
   bring: any court orders, and letters from social services.
   ask: if there is an open case, what contact is allowed, and how to take part in hearings.
   tasks:
-    - {text: "Ask the case manager about any court order or case about your children", how: staff, when: [before_release]}
+    - {text: "Ask the facility case manager about any court order or case about your children", how: staff, when: [before_release]}
     - {text: "Write to your lawyer, or ask the court for one", when: [before_release], day: 1}
     - {text: "Gather any court orders about your children", when: [not before_release], day: 1}
     - {text: "Call Legal Aid about your rights as a parent", how: call, by: either, day: 1}
@@ -63,12 +63,12 @@
   description:
     - {when: [not children], text: "No children? Check off this step."}
     - A case about custody or support can move ahead without {you}. Past-due support most often cannot be lowered later.
-    - Contact your children only if no court order forbids it.
+    - You should contact your children only if no court order forbids it.
   bring: any court orders or letters about your children.
   ask: if there is an open case, and what contact is allowed.
   tasks:
     - {text: "List any orders about custody, support or contact"}
-    - {text: "Ask the case manager how to reach a lawyer about them", how: staff, when: [before_release], day: 1}
+    - {text: "Ask the facility case manager how to reach a lawyer", how: staff, when: [before_release], day: 1}
     - {text: "Call Legal Aid about any order that is not clear", how: call, when: [not before_release], day: 1}
   resources:
     - {type: legal_aid, with_words: [low income], without_words: [license]}
@@ -108,9 +108,9 @@
   title: Keep health coverage for your children
   description:
     - When military health coverage ends, your children may need a new plan too.
-    - The county social services office can check what is open to them.
+    - The county social services office can check what is open to your children.
   bring: each child's birth date, and your family's income.
-  ask: when their coverage ends, and if Medicaid or child care help is an option.
+  ask: when the children's coverage ends, and if Medicaid or child care help is an option.
   tasks:
     - {text: "Write down each child's doctor and medicine", by: either}
     - {text: "Call social services about coverage for children", how: call, by: either, day: 1}

@@ -113,6 +113,25 @@
   source_url: https://www.va.gov/disability/how-to-file-claim/when-to-file/pre-discharge-claim/
   reviewed_on: 2027-01-10
 
+- key: prepare_for_last_day
+  when: [military, before_release]
+  priority: high
+  category: health
+  phase: h72
+  days_before_release: 28
+  title: Tie up health care before your last day
+  description:
+    - TRICARE ends when you separate. Visits, records and refills are easier to get while you still have it.
+  bring: your military ID and a list of any medicine.
+  ask: the last day of your coverage, and how to get your health and dental records.
+  tasks:
+    - {text: "Ask TRICARE if you will get any extra days of coverage", how: call}
+    - {text: "Ask the clinic for your latest health and dental records", how: staff, day: 2}
+    - {text: "Ask the clinic for refills to last until your next doctor", how: staff, day: 14, when: [not no_medication]}
+  fallback_line: va_health
+  source_url: https://tricare.mil/LifeEvents/InjuredonAD/TransitionVA/Separating
+  reviewed_on: 2027-01-10
+
 - key: replace_tricare
   when: [military]
   max_days_since_release: 240
@@ -124,11 +143,11 @@
   title: Choose health coverage for when TRICARE ends
   description:
     - TRICARE ends when you separate. Only some people get 180 more days, so ask.
-    - You can buy a bridge plan called CHCBP within 60 days of losing TRICARE. The date shown counts from separation. Past it? Call today.
+    - There is a bridge plan called CHCBP. You must buy it within 60 days of losing TRICARE. The date shown counts from separation. Past it? Call today.
   bring: your separation papers, and the names of family on your plan.
   ask: the exact day your coverage ends, and what CHCBP costs.
   tasks:
-    - {text: "Ask TRICARE for the day your coverage ends", how: call}
+    - {text: "Confirm with TRICARE the day your coverage ends", how: call}
     - {text: "Compare CHCBP with VA care and any plan from a job", day: 7}
     - {text: "Sign up for the plan you chose", how: call, day: 14}
   resources: [veterans_service_office]

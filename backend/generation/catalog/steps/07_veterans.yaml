@@ -14,7 +14,7 @@
   bring: your service dates, and your DD-214 if you have it.
   ask: about a bed now, SSVF, and a referral for HUD-VASH.
   tasks:
-    - {text: "Ask the case manager to call the VA housing line with {you}", how: staff, when: [incarceration, before_release]}
+    - {text: "Ask the facility case manager to call the VA housing line with {you}", how: staff, when: [incarceration, before_release]}
     - {text: "Call the VA housing line at {homeless_veterans}", how: anytime_call, by: either}
     - {text: "Write down who will follow up, and when", by: either}
     - {text: "Call the local SSVF program", how: call, by: either, day: 1}
@@ -35,13 +35,13 @@
   title: Tell VA that you are out
   description:
     - This is for veterans who got VA pay before. After 60 days inside, a pension stops. After a felony, disability pay drops too.
-    - VA needs to hear about the release. Tell VA within one year to get full back pay from the release date. Past that date? Call today.
+    - VA needs to hear about the release. For full back pay, VA must be told within one year. Past that date? Call today.
   bring: your release papers and VA file number.
   ask: what proof to send, and if VA thinks it paid too much.
   tasks:
     - {text: "Call VA at {va_benefits} to report your release", how: call}
     - {text: "Send VA a copy of your release papers", day: 3}
-    - {text: "Call to check that VA got them", how: call, day: 21}
+    - {text: "Call to check that VA got the papers", how: call, day: 21}
   resources: [veterans_service_office]
   fallback_line: va_benefits
   source_url: https://online.flippingbook.com/view/1005163/15
@@ -61,7 +61,7 @@
   ask: for the HCRV or VJO worker, and what help is open to {you}.
   tasks:
     - {text: "Write down your branch and service dates"}
-    - {text: "Ask the case manager to refer {you} to HCRV or VJO", how: staff, when: [before_release]}
+    - {text: "Ask the facility case manager to refer {you} to HCRV or VJO", how: staff, when: [before_release]}
     - {text: "Call VA and ask for the HCRV or VJO worker", how: call, by: either}
   resources: [va_health]
   fallback_line: va_health
@@ -144,7 +144,7 @@
   ask: about the one-year window to backdate a claim, and any rules for Guard, Reserve or retired members.
   tasks:
     - {text: "Call the county veterans office for a time to meet", how: call, by: either}
-    - {text: "Meet with the service officer", how: visit, day: 7}
+    - {text: "Meet with the service officer", how: visit, to: the veterans office, day: 7}
   resources: [veterans_service_office]
   fallback_line: va_benefits
   source_url: https://www.va.gov/disability/get-help-filing-claim/

@@ -13,7 +13,7 @@
   ask: which work rules apply now, and when coverage can start.
   tasks:
     - {text: "Call DSS to ask the fastest way to apply", how: call, by: either}
-    - {text: "Take your release papers to DSS and apply", how: visit, day: 1}
+    - {text: "Take your release papers to DSS and apply", how: visit, to: DSS, day: 1}
   resources: [social_services]
   source_url: https://www.ncjustice.org/projects/health-advocacy-project/medicaid-expansion/faqs/
   reviewed_on: 2027-01-10
@@ -33,7 +33,7 @@
   ask: which work rules apply now, and if you are excused.
   tasks:
     - {text: "Gather proof of your income and hours"}
-    - {text: "Apply at DSS", how: visit, day: 2}
+    - {text: "Apply at DSS", how: visit, to: DSS, day: 2}
   resources: [social_services]
   source_url: https://www.ncjustice.org/projects/health-advocacy-project/medicaid-expansion/faqs/
   reviewed_on: 2027-01-10
@@ -43,22 +43,26 @@
   priority: required
   category: financial
   phase: h72
-  day: 1
   title: Get food now, and ask about food stamps
   description:
     - A food pantry can help this week. Food stamps (FNS) come from social services (DSS). A decision can take 30 days, or 7 in a rush case.
-    - Most adults ages 18 to 64 need 80 hours of work a month to get them for more than three months.
+    - To get food stamps for more than three months, most adults ages 18 to 64 need 80 work hours a month.
+    - {when: [veteran], text: "Being a veteran no longer excuses a person from this work rule."}
+    - {when: [unhoused], text: "The rule applies even to people with no home."}
+    - {when: [not no_children], text: "If you have children at home, ask if the children can get food stamps on their own."}
     - when: [incarceration]
       text: >-
-        Everyone gets this notice: a drug felony has its own rules. Class H or I means a six-month
-        wait after release, and treatment may be required. Class G or higher means a ban for life. Ask
-        about a case from federal court or another state. Always tell the truth on the form.
+        Everyone gets this notice: a drug felony has its own rules. In NC, Class H or I means a six-month
+        wait after release, with any required treatment and no new drug felony. Class G or higher
+        means a ban for life. Ask if this law has changed, and about a federal or out-of-state case.
+        Always tell the truth on the form.
   notices: [voter_form]
   bring: any ID, and proof of any income.
-  ask: about a rush decision and the work rule. If children live with {you}, ask if they can get help on their own.
+  ask: about a rush decision and the work rule.
   tasks:
     - {text: "Call a food pantry or 211 to find food this week", how: anytime_call, by: either}
-    - {text: "Ask DSS how to apply for food stamps", how: call, day: 1}
+    - {text: "Ask DSS about food stamps when you apply for Medicaid", how: call, day: 2, when: [incarceration, recent]}
+    - {text: "Ask DSS how to apply for food stamps", how: call, day: 2, when: [military or not recent]}
   resources: [food_pantry, social_services]
   source_url: https://www.ncdhhs.gov/divisions/child-and-family-well-being/food-and-nutrition-services-food-stamps
   reviewed_on: 2027-01-10
@@ -70,7 +74,7 @@
   phase: h72
   title: Sign up for county rides
   description:
-    - Every NC county has a bus or van service. Vans often run only on weekdays and must be booked a day or more ahead.
+    - Every NC county has a bus or van service. Some vans run only on weekdays and must be booked a day or more ahead.
     - Sign up now, so that a ride is ready when you need one.
     - {when: [supervised], text: "Keep a backup ride for meetings with your officer."}
   bring: your pickup address and the dates of your next visits.
@@ -109,7 +113,7 @@
   description:
     - Other people may see what is on a shared phone. Sign out of this app and your email before you hand it back.
   bring: a safe place to keep your passwords.
-  ask: each office not to leave private details in a message.
+  ask: that offices leave no private details in a message.
   tasks:
     - {text: "Sign out of this app each time you hand the phone back"}
     - {text: "Agree with the owner on how you will get your messages"}
@@ -117,11 +121,11 @@
   reviewed_on: 2027-01-10
 
 - key: apply_lifeline
-  when: [no_phone or shared_phone, low_budget]
+  when: [no_phone or shared_phone, no_phone or no_money, low_budget]
   priority: high
   category: financial
   phase: d30
-  day: 11
+  day: 7
   title: Get a phone of your own
   description:
     - Lifeline lowers the cost of phone service for people with Medicaid, food stamps, SSI or a low income. Each household can get one discount.

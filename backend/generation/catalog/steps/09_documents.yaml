@@ -1,5 +1,5 @@
 - key: order_birth_certificate
-  when: [not has_birth_certificate, not for_loved_one or not weeks_ahead, not has_photo_id]
+  when: [incarceration or not documents_unknown, not has_birth_certificate, not for_loved_one or not weeks_ahead, not has_photo_id]
   priority: required
   category: legal
   phase: d30
@@ -41,7 +41,7 @@
   reviewed_on: 2027-01-10
 
 - key: get_social_security_card
-  when: [not has_social_security_card]
+  when: [incarceration or not documents_unknown, not has_social_security_card]
   priority: required
   category: legal
   phase: d30
@@ -56,7 +56,7 @@
   ask: which papers the office takes, and if you need an appointment.
   tasks:
     - {text: "Call Social Security to ask what to bring", how: call, by: either}
-    - {text: "Apply for the card at the Social Security office", how: visit, day: 2}
+    - {text: "Apply for the card at the Social Security office", how: visit, to: the Social Security office, day: 2}
     - {text: "Check the mail for the card", day: 14}
   resources: [social_security_office]
   fallback_line: social_security
@@ -64,7 +64,7 @@
   reviewed_on: 2027-01-10
 
 - key: get_state_id
-  when: [not has_photo_id]
+  when: [incarceration or not documents_unknown, not has_photo_id]
   priority: required
   category: legal
   phase: d30
@@ -81,14 +81,14 @@
   tasks:
     - {text: "Call the DMV to ask about an appointment", how: call, by: either}
     - {text: "Get a letter or bill that shows your address"}
-    - {text: "Apply for the ID at the DMV", how: visit, day: 4}
+    - {text: "Apply for the ID at the DMV", how: visit, to: the DMV, day: 7}
   resources: [dmv_office]
   fallback_line: dmv
   source_url: https://ncdot.gov/dmv/license-id/identification/pages/default.aspx
   reviewed_on: 2027-01-10
 
 - key: keep_papers_safe
-  priority: low
+  priority: filler
   category: legal
   phase: d30
   day: 24
@@ -98,9 +98,9 @@
     - Lost papers can cost weeks. Keep the real ones in one safe place and carry copies.
   notices: [location_rules]
   bring: your ID, Social Security card and other key papers.
-  ask: the library what copies cost.
+  ask: what copies cost.
   tasks:
-    - {text: "Copy your key papers at the library", how: visit}
+    - {text: "Copy your key papers at the library", how: visit, to: the library}
     - {text: "Give one set to a person you trust", day: 2}
   resources: [public_library]
   source_url: https://ncdot.gov/dmv/examples/default.html

@@ -46,20 +46,21 @@
   category: housing
   phase: d90
   day: 33
+  day_if_long_ago: 6
   prerequisites: [get_state_id]
   title: Get on the list for low-cost housing
   description:
     - A housing authority offers low-rent homes or vouchers. Lists can be long or closed, so ask early.
     - when: [incarceration]
       text: >-
-        A few things rule out a voucher, such as lifetime registration or current drug use. For most
+        A few things rule out a voucher, such as lifetime sex offender registration or current drug use. For most
         records, each office sets its own rules.
   notices: [address_approval, location_rules]
   bring: your ID, Social Security card and proof of income.
   ask: which lists are open, and for the screening rules in writing.
   tasks:
     - {text: "Call the housing authority to ask which lists are open", how: call, by: either}
-    - {text: "Turn in an application", how: visit, day: 7}
+    - {text: "Turn in an application", how: visit, to: the housing authority, day: 7}
     - {text: "Write down how to keep your place on the list", day: 7}
   resources: [housing_authority]
   source_url: https://ecfr.io/Title-24/Section-982.553

@@ -4,6 +4,7 @@
   category: employment
   phase: d30
   day: 9
+  day_if_long_ago: 2
   title: Get job help at NCWorks
   description:
     - NCWorks career centers help with resumes and job leads. Staff can also help {you} write a short letter that explains your record.
@@ -15,7 +16,7 @@
   tasks:
     - {text: "List your past jobs, skills and classes"}
     - {text: "Call NCWorks for a time to come in", how: call, by: either, day: 1}
-    - {text: "Work on your resume and letter at NCWorks", how: visit, day: 7}
+    - {text: "Work on your resume and letter at NCWorks", how: visit, to: NCWorks, day: 7}
   resources:
     - career_center
     - {type: job_search, with_words: [reentry]}
@@ -44,17 +45,41 @@
   source_url: https://nccareers.org/ncworks-career-centers
   reviewed_on: 2027-01-10
 
+- key: apply_for_civilian_jobs
+  when: [military, weeks_ahead, needs_employment]
+  priority: high
+  category: employment
+  phase: h72
+  days_before_release: 50
+  prerequisites: [build_civilian_resume]
+  title: Apply for jobs before your pay stops
+  description:
+    - Hiring can take weeks. Starting now can shorten the gap between paychecks.
+  bring: your resume, two references and the first day you can work.
+  ask: if the job can wait for your start date, and when its health plan begins.
+  tasks:
+    - {text: "Pick three jobs that fit your skills"}
+    - {text: "Apply for the first job", day: 1}
+    - {text: "Apply for the other two jobs", day: 5}
+    - {text: "Call each employer to follow up", how: call, day: 14}
+  resources:
+    - career_center
+    - job_search
+  source_url: https://nccareers.org/ncworks-career-centers
+  reviewed_on: 2027-01-10
+
 - key: apply_for_jobs
-  when: [needs_employment]
+  when: [needs_employment, incarceration or not weeks_ahead]
   priority: high
   category: employment
   phase: d30
   day: 18
+  day_if_long_ago: 12
   prerequisites: [visit_ncworks, build_civilian_resume, get_state_id, get_social_security_card]
   title: Apply for three jobs
   description:
     - A few good tries each week add up. It is normal to hear no before you hear yes.
-    - {when: [incarceration], text: "If a form asks about your record, tell the truth. Keep it short, then say what you can do."}
+    - {when: [incarceration], text: "If a form asks about your record, you should tell the truth. A short answer is enough."}
     - {when: [not car], text: "Check that you can get to each job on time, on every shift."}
   notices: [job_approval, location_rules]
   bring: your resume, ID and two references.
@@ -90,7 +115,7 @@
   reviewed_on: 2027-01-10
 
 - key: practice_interview
-  when: [needs_employment]
+  when: [needs_employment, incarceration or not weeks_ahead]
   priority: low
   category: employment
   phase: d90

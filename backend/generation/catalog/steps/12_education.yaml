@@ -4,6 +4,7 @@
   category: education
   phase: d30
   day: 15
+  day_if_long_ago: 3
   title: Ask about free GED and skills classes
   description:
     - GED classes at the community college are free, but the tests cost money. The GED and the HiSET test lead to the same diploma.
@@ -13,7 +14,7 @@
   ask: when classes start, and if there is help with test fees.
   tasks:
     - {text: "Call the community college and ask for adult classes", how: call, by: either}
-    - {text: "Go in and sign up", how: visit, day: 7}
+    - {text: "Go in and sign up", how: visit, to: the college, day: 7}
   resources: [community_college, adult_literacy]
   source_url: https://halifaxcc.edu/WED/CCR/GEDHSE.php
   reviewed_on: 2027-01-10
@@ -52,13 +53,13 @@
   ask: if short courses are covered, and what to do about old student loans.
   tasks:
     - {text: "Call the aid office for a time to meet", how: call, by: either}
-    - {text: "Fill out the aid form with the staff", how: visit, day: 7}
+    - {text: "Fill out the aid form with the staff", how: visit, to: the college, day: 7}
   resources: [community_college]
   source_url: https://www.govinfo.gov/link/uscode/20/1091
   reviewed_on: 2027-01-10
 
 - key: use_library
-  when: [needs_education or needs_employment]
+  when: [needs_education or needs_employment, not own_phone or no_money]
   priority: low
   category: education
   phase: d30
@@ -71,7 +72,7 @@
   ask: how to get a card, and if there are computer classes.
   tasks:
     - {text: "Call the library to ask about hours and cards", how: call, by: either}
-    - {text: "Get a library card", how: visit, day: 3}
+    - {text: "Get a library card", how: visit, to: the library, day: 3}
   resources: [public_library]
   source_url: https://www.imls.gov/research-evaluation/surveys/public-libraries-survey-pls
   reviewed_on: 2027-01-10

@@ -14,13 +14,13 @@
   tasks:
     - {text: "Call a clinic and ask for a new patient visit", how: call, by: either}
     - {text: "Write down your top three health questions", day: 5}
-    - {text: "Go to the visit", how: visit, day: 10}
+    - {text: "Go to the visit", how: visit, to: the clinic, day: 10}
   resources:
     - {type: va_health, when: [veteran]}
     - {type: reentry_health, when: [not long_ago, incarceration]}
-    - community_health_center
-    - {type: free_clinic, when: [low_budget]}
-  source_url: https://data.hrsa.gov/DataDownload/DD_Files/Health_Center_Service_Delivery_and_LookAlike_Sites.csv
+    - {type: community_health_center, without_words: [dental, pharmacy, behavioral]}
+    - {type: free_clinic, when: [low_budget], without_words: [pharmacy]}
+  source_url: https://data.hrsa.gov
   reviewed_on: 2027-01-10
 
 - key: talk_to_counselor
@@ -78,7 +78,7 @@
     - {text: "Ask your clinic where to go for dental and eye care", how: call, by: either}
     - {text: "Book the visit you need most", how: call, day: 2}
   resources: [community_health_center, health_department]
-  source_url: https://data.hrsa.gov/DataDownload/DD_Files/Health_Center_Service_Delivery_and_LookAlike_Sites.csv
+  source_url: https://data.hrsa.gov
   reviewed_on: 2027-01-10
 
 - key: start_treatment
@@ -95,7 +95,7 @@
   ask: how soon you can start, and what it costs with no insurance.
   tasks:
     - {text: "Call a program to set up or confirm your first visit", how: call, by: either}
-    - {text: "Go to your first visit", how: visit, day: 1}
+    - {text: "Go to your first visit", how: visit, to: your first visit, day: 1}
   resources:
     - {type: substance_use_treatment, without_words: [dwi]}
     - opioid_treatment_program
@@ -115,7 +115,7 @@
     - Cravings pass more easily with a plan and a person to call. The Peer Warmline is open day and night at {warmline}.
     - A slip does not erase your progress. Call your program the same day.
   bring: a card for names and numbers.
-  ask: your program or 211 about meetings close by.
+  ask: about meetings close by. Your program or 211 may know of some.
   tasks:
     - {text: "List the people, places and times that are hard for {you}"}
     - {text: "Pick two people you can call at any hour", day: 1}

@@ -1,14 +1,20 @@
 - key: check_license_status
-  when: [needs_transportation or car, needs_transportation or incarceration, needs_transportation or not long_ago or not has_drivers_license]
-  priority: high
+  # For a likely driver who has no license, or whose license may have been revoked while inside.
+  when:
+    - needs_transportation or car
+    - not has_drivers_license or incarceration
+    - not has_drivers_license or not long_ago
+  priority: required
+  kind: legal
   category: transportation
   phase: h72
   day: 1
   title: Check your license before you drive
+  helper_title: Have them check their license before they drive
   description:
     - A license can be revoked for a missed court date or an unpaid ticket. Driving while it is revoked is a crime.
     - {when: [supervised], text: "A new crime can also send {you} back inside."}
-    - Do not drive until the DMV says your license is valid.
+    - You should not drive until the DMV says your license is valid.
   bring: your name, birth date and license number, if you know it.
   ask: for each hold, which county it is from, and what it takes to clear it.
   tasks:
@@ -32,7 +38,7 @@
     - That form is only about fines and costs. It does not end any other kind of hold. Ask the DMV what those need.
     - Talk to a lawyer before you go to the courthouse or pay an old ticket.
   bring: your list of holds, and proof of income.
-  ask: the lawyer if there is an order for your arrest, and which hold to fix first.
+  ask: if there is an order for your arrest, and which hold to fix first.
   tasks:
     - {text: "Ask a legal aid group to look at your holds", how: call}
     - {text: "Fill out the form for each county, if the lawyer agrees", day: 14}
@@ -52,7 +58,7 @@
   prerequisites: [apply_medicaid, check_health_coverage]
   title: Use free rides to the doctor, once you have Medicaid
   description:
-    - With Medicaid, rides to covered health care are free. They cannot be used for other trips.
+    - With Medicaid, rides to covered health care are free. These rides cannot be used for other trips.
     - Book at least two days ahead. Social services (DSS) may need 3 to 5 business days.
   bring: your Medicaid number, and the date and address of the visit.
   ask: who books your rides, and how to get home after.
@@ -73,7 +79,7 @@
   description:
     - One missed ride should not cost {you} a job. Have a main way to get there, and a backup.
   bring: your weekly hours and the address.
-  ask: transit if you can book the same trip every week.
+  ask: if you can book the same trip every week.
   tasks:
     - {text: "Add up what your trips cost each week"}
     - {text: "Ask transit about a standing ride or a pass", how: call, by: either, day: 1}
@@ -91,14 +97,14 @@
   prerequisites: [clear_license_holds, get_state_id]
   title: Get your license, once the DMV says you can
   description:
-    - Wait until every hold is cleared. Do not drive until the license is in your hand.
+    - Wait until every hold is cleared. You should not drive until the license is in your hand.
   notices: [voter_form]
   bring: your ID, Social Security card and proof of address.
   ask: which tests, fees and insurance papers you need.
   tasks:
     - {text: "Ask the DMV if you can apply now", how: call}
     - {text: "Study the driver handbook", day: 2}
-    - {text: "Apply at the DMV, if it said yes", how: visit, day: 21}
+    - {text: "Apply at the DMV, if it said yes", how: visit, to: the DMV, day: 21}
   resources: [dmv_office]
   fallback_line: dmv
   source_url: https://www.ncdot.gov/dmv/license-id/license-suspension/Pages/moving-violations.aspx

@@ -1,5 +1,5 @@
 - key: call_legal_aid
-  when: [needs_legal]
+  when: [needs_legal, military or not children or long_ago]
   priority: high
   category: legal
   phase: d30
@@ -26,6 +26,7 @@
   category: legal
   phase: d90
   day: 38
+  day_if_long_ago: 1
   title: Get a copy of your record
   description:
     - It helps to see what employers and landlords see. A lawyer will need it too.
@@ -46,6 +47,7 @@
   category: legal
   phase: m6
   day: 92
+  day_if_long_ago: 31
   prerequisites: [get_court_record]
   title: Ask a lawyer what can be done about your record
   description:
@@ -54,8 +56,8 @@
       Expunction clears a record. A dismissed charge has no wait. A conviction has a wait of 3 to 20
       years, and many kinds can never be cleared. NC cannot clear a federal or out-of-state record.
     - >-
-      A Certificate of Relief clears nothing, but the wait is shorter. It is for some lower-level
-      records, 12 months after all supervision ends.
+      A Certificate of Relief does not clear anything. It is for some lower-level records, and the
+      wait is 12 months after the sentence and all supervision end. Ask what it could do for {you}.
   bring: your record, and the date your sentence ends or ended.
   ask: about both kinds of help, any fees, and if it is better to wait.
   tasks:

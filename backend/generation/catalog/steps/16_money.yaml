@@ -4,23 +4,24 @@
   category: financial
   phase: d30
   day: 7
+  day_if_long_ago: 4
   title: Make a one-page money plan
   description:
-    - Seeing it all on one page makes choices easier. Put food, a bed and rides first.
+    - Seeing it all on one page makes choices easier. Put food, housing and getting to work first.
     - {when: [supervised], text: "Add any supervision or court fees too."}
     - {when: [military], text: "Pay and housing costs can change a lot after service, so use the new amounts."}
   bring: your bills, and any pay stubs or benefit letters.
-  ask: a money counselor what a visit costs, and which bill to pay first.
+  ask: what money counseling costs, and which bill to pay first.
   tasks:
     - {text: "Write down the money that comes in each month"}
     - {text: "Write down each bill and its due date", day: 1}
     - {text: "Call a money counselor if the numbers do not work", how: call, day: 4}
   resources: [financial_counseling]
-  source_url: https://data.hud.gov/Housing_Counselor/search?AgencyName=&City=&State=NC
+  source_url: https://data.hud.gov
   reviewed_on: 2027-01-10
 
 - key: open_bank_account
-  when: [needs_financial, incarceration]
+  when: [needs_financial, incarceration, low_budget or not long_ago]
   priority: high
   category: financial
   phase: d30
@@ -34,7 +35,7 @@
   ask: about monthly fees and overdraft fees.
   tasks:
     - {text: "Call a credit union or bank to ask about fees", how: call, by: either}
-    - {text: "Open the account", how: visit, day: 4}
+    - {text: "Open the account", how: visit, to: the bank or credit union, day: 4}
   resources: [credit_union]
   source_url: https://stg1.experian.com/blogs/ask-experian/how-to-freeze-your-chexsystems-report
   reviewed_on: 2027-01-10
@@ -45,10 +46,11 @@
   category: financial
   phase: d90
   day: 41
+  day_if_long_ago: 9
   title: Check your credit report
   description:
     - Your credit report is free at annualcreditreport.com, or by phone at {credit_report}.
-    - Look for accounts you did not open. They can be a sign that someone used your name.
+    - Look for accounts you did not open. That can be a sign that someone used your name.
   bring: your Social Security number and past addresses.
   ask: how to dispute anything that is wrong.
   tasks:
@@ -77,7 +79,7 @@
     - {text: "Ask a credit union how it helps people build credit", how: call}
     - {text: "Set a reminder for each bill's due date", day: 3}
   resources: [credit_union, financial_counseling]
-  source_url: https://data.hud.gov/Housing_Counselor/search?AgencyName=&City=&State=NC
+  source_url: https://data.hud.gov
   reviewed_on: 2027-01-10
 
 - key: renew_benefits

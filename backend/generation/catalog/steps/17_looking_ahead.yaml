@@ -1,5 +1,5 @@
 - key: review_progress
-  priority: low
+  priority: filler
   category: employment
   phase: d90
   day: 70
@@ -7,7 +7,7 @@
   description:
     - Take a minute to notice what is done. Then pick the one thing that is most stuck. Being stuck is normal, and 211 may know another way.
   bring: this plan.
-  ask: 211 who else can help with the step that is stuck.
+  ask: who else can help with the step that is stuck.
   tasks:
     - {text: "Write down three things you have done"}
     - {text: "Make one call about a step that is stuck", how: anytime_call, by: either, day: 1}
@@ -15,7 +15,7 @@
   reviewed_on: 2027-01-10
 
 - key: set_next_goals
-  priority: low
+  priority: filler
   category: employment
   phase: m6
   day: 170
@@ -23,7 +23,7 @@
   description:
     - Needs change with time. Pick what matters most now, and add it to this plan as a new step.
   bring: this plan and your notes.
-  ask: someone you trust to check in with {you} once a month.
+  ask: if someone you trust will check in with {you} once a month.
   tasks:
     - {text: "Write down two goals"}
     - {text: "Add a first step for each goal to this plan", by: either, day: 1}
@@ -31,17 +31,17 @@
   reviewed_on: 2027-01-10
 
 - key: build_support_circle
-  priority: low
+  priority: filler
   category: health
   phase: d30
   day: 27
   title: Spend time with people who are good for {you}
   description:
     - No one does this alone. A group, a team or a place of worship can give the week some shape.
-    - {when: [incarceration], text: "Reach out to family or old friends only if no court order or rule forbids it."}
+    - {when: [incarceration], text: "You should reach out to family or old friends only if no court order or rule forbids it."}
   notices: [location_rules]
   bring: a list of things you like to do.
-  ask: 211 about free groups close by.
+  ask: about free groups close by. 211 may know of some.
   tasks:
     - {text: "Pick one person or group to spend time with"}
     - {text: "Set a day to meet", day: 2}
@@ -50,7 +50,7 @@
   reviewed_on: 2027-01-10
 
 - key: set_up_calendar
-  priority: low
+  priority: filler
   category: employment
   phase: h72
   day: 3
@@ -58,7 +58,7 @@
   description:
     - A missed visit can mean a long wait for the next one. One calendar, checked each night, helps a lot.
   bring: a pocket calendar, and any letters with dates on them.
-  ask: each office to write down your next visit.
+  ask: for the date of your next visit in writing.
   tasks:
     - {text: "Copy each date from your papers into one calendar", by: either}
     - {text: "Pick a time to check it each night"}
@@ -66,7 +66,7 @@
   reviewed_on: 2027-01-10
 
 - key: start_savings
-  priority: low
+  priority: filler
   category: financial
   phase: m6
   day: 150
@@ -74,16 +74,16 @@
   description:
     - Even a small cushion can keep a flat tire or a sick day from turning into a crisis.
   bring: a list of what you spend each week.
-  ask: a bank or credit union about a savings account with no fees.
+  ask: about a savings account with no fees.
   tasks:
     - {text: "Pick an amount you can save each week"}
     - {text: "Put the first amount aside", day: 7}
   resources: [credit_union]
-  source_url: https://data.hud.gov/Housing_Counselor/search?AgencyName=&City=&State=NC
+  source_url: https://data.hud.gov
   reviewed_on: 2027-01-10
 
 - key: update_address
-  priority: low
+  priority: filler
   category: legal
   phase: d90
   day: 32
@@ -91,7 +91,7 @@
   description:
     - Offices send key letters by mail, and a lost letter can stop a benefit. Use one address that will not change soon.
   bring: a list of the offices you work with.
-  ask: each office which address and phone number it has for {you}.
+  ask: which address and phone number each office has for {you}.
   tasks:
     - {text: "Pick one safe address for your mail"}
     - {text: "Give that address to each office on your list", how: call, day: 2}

@@ -1,0 +1,88 @@
+"""Each answer changes the plan."""
+
+import pytest
+
+from generation.evaluation.rules import get_plan_text
+from tests.generation.plans import TODAY, create_answers, create_plan, get_steps
+
+pytestmark = pytest.mark.django_db
+
+
+def get_task_titles(key, **overrides):
+    return [task.title for task in get_steps(create_plan(create_answers(**overrides)))[key].tasks]
+
+
+@pytest.mark.parametrize(
+    ("transport_mode", "expected_titles"),
+    [
+        ("none", ["Book a ride to DSS"]),
+        ("rides", ["Line up a ride to DSS"]),
+        ("bus", ["Check the bus times to get to DSS"]),
+        ("car", []),
+    ],
+)
+def test_transport_mode_selects_the_ride_task(transport_mode, expected_titles):
+    assert get_task_titles("apply_medicaid", transport_mode=transport_mode)[1:-1] == expected_titles
+
+
+def test_credit_report_is_ordered_by_phone_without_a_smartphone():
+    titles = get_task_titles("check_credit_report", needs=["financial"], phone_access="none")
+
+    assert titles[0] == "Order your free report by phone"
+
+
+@pytest.mark.parametrize(
+    ("document", "key"),
+    [
+        ("birth_certificate", "order_birth_certificate"),
+        ("social_security_card", "get_social_security_card"),
+        ("state_id", "get_state_id"),
+        ("drivers_license", "get_state_id"),
+        ("dd214", "get_dd214"),
+    ],
+)
+def test_held_document_is_not_ordered(document, key):
+    without_document = create_plan(create_answers(is_veteran=True, id_documents=[]))
+    with_document = create_plan(create_answers(is_veteran=True, id_documents=[document]))
+
+    assert key in set(get_steps(without_document)) - set(get_steps(with_document))
+
+
+def test_call_from_custody_is_given_to_the_helper():
+    titles = get_task_titles("ask_custody_lawyer", has_children="yes", subject_type="loved_one")
+
+    assert "You: Call Legal Aid about their rights as a parent" in titles
+
+
+def test_call_from_custody_is_left_out_without_a_helper():
+    titles = get_task_titles("ask_custody_lawyer", has_children="yes")
+
+    assert not any(title.startswith("Call") for title in titles)
+
+
+def test_federal_supervision_points_away_from_the_state_office():
+    text = get_plan_text(create_plan(create_answers(supervision_type="federal")))
+
+    assert "Use the federal office named on your papers" in text
+
+
+def test_passed_deadline_is_due_today_with_call_today():
+    answers = create_answers(transition_type="military", days_until_release=-200)
+
+    step = get_steps(create_plan(answers))["apply_va_dental"]
+
+    assert step.due_date == TODAY
+    assert "Call today" in step.description
+
+
+def test_default_title_and_summary_do_not_depend_on_needs_or_history():
+    plans = [
+        create_plan(create_answers(needs=["recovery"], has_housing="no")),
+        create_plan(create_answers(needs=["education"], transition_type="military")),
+    ]
+
+    assert len({(plan.title, plan.summary) for plan in plans}) == 1
+
+
+def test_summary_says_that_the_plan_is_not_advice():
+    assert "not legal or medical advice" in create_plan(create_answers()).summary
