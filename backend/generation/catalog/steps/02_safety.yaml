@@ -54,7 +54,7 @@
   kind: safety
   category: recovery
   phase: h72
-  days_before_release: 74
+  days_before_release: 73
   title: Line up treatment before release
   description:
     - Treatment works best with no gap. The time to set it up is before the first day out.

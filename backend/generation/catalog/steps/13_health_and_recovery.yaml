@@ -89,7 +89,7 @@
   title: Connect with a treatment program
   description:
     - Asking for help is a strong move. A program will talk with {you} about what kind of care fits.
-    - If you take medicine for recovery, tell the program today so there is no gap.
+    - If you take medicine for recovery, tell the program when the next dose is due. Ask to be seen by then, even on a weekend.
     - {when: [military or long_ago], text: "Keep naloxone close. It can reverse an opioid overdose, and it needs no prescription."}
   bring: any ID, coverage card and treatment records.
   ask: how soon you can start, and what it costs with no insurance.
