@@ -1,0 +1,56 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { createUser, generatePlan } from '../support/api';
+import { openTab, setOnline, signIn } from '../support/app';
+import { pressButton } from '../support/assessment';
+import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
+
+async function openHome(page: Page) {
+  const user = await createUser();
+  const plan = await generatePlan(user);
+  await signIn(page, user);
+  await expect(page.getByRole('button', { name: /^Open plan/ })).toBeVisible();
+  return { user, plan };
+}
+
+async function capture(page: Page, text: string, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+const tickTask = (page: Page) => page.getByRole('checkbox', { checked: false }).first().click();
+
+test('edits waiting', async ({ page }) => {
+  await openHome(page);
+  await openTab(page, 'Today');
+  await page.route(`${API_URL}/tasks/*`, (route) => route.abort());
+  await tickTask(page);
+  await capture(page, 'waiting to send', 'sync-retrying');
+
+  await setOnline(page, false);
+  await tickTask(page);
+  await capture(page, 'Offline. 2 changes', 'sync-offline');
+
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await tickTask(page);
+  await capture(page, "can't save changes", 'sync-storage-error');
+});
+
+test('refused notes', async ({ page }) => {
+  const { user, plan } = await openHome(page);
+  const [step] = plan.steps;
+  await pressButton(page, /^Open plan/);
+  await page.getByRole('button', { name: `Open step, ${step.title}` }).click();
+  await setOnline(page, false);
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Go in the side door. Bring my papers.');
+  await user.api.delete(`/steps/${step.id}`);
+
+  await setOnline(page, true);
+
+  await capture(page, 'Copy notes', 'sync-refused-notes');
+});

@@ -1,0 +1,69 @@
+import { installPlanServer } from '@test/fakes/planServer';
+import { createErrorResponse } from '@test/fakes/server';
+import { createFakeServices } from '@test/fakeServices';
+import { createPlan, createStep, createTask } from '@test/fixtures/plans';
+import { renderSignedInApp, restartApp } from '@test/renderApp';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+const plan = createPlan({
+  steps: [createStep({ tasks: [createTask({ title: 'Call the shelter' }), createTask()] })],
+});
+
+const findTask = () => screen.findByRole('checkbox', { name: /^Call the shelter/ });
+
+async function openHome() {
+  const services = createFakeServices();
+  const planServer = installPlanServer(services.server, [plan]);
+  await renderSignedInApp(services);
+  await findTask();
+  const setOnline = (isOnline: boolean) => act(() => services.network.setOnline(isOnline));
+  return { services, planServer, setOnline };
+}
+
+test('a task ticked offline is saved on the phone, and reaches the server on reconnecting', async () => {
+  const { services, planServer, setOnline } = await openHome();
+  await setOnline(false);
+  await fireEvent.press(await findTask());
+
+  await restartApp(services);
+  expect(await screen.findByText('Offline. 1 change is saved and waiting.')).toBeOnTheScreen();
+  await setOnline(true);
+
+  await waitFor(() => expect(planServer.plans[0]!.steps[0]!.tasks[0]!.done).toBe(true));
+  await waitFor(() => expect(screen.queryByText(/waiting/)).toBeNull());
+});
+
+test('an edit that the server cannot take yet is shown as waiting, and can be sent now', async () => {
+  const { services, planServer } = await openHome();
+  services.server.handle('PATCH /tasks/:id', () => createErrorResponse(503, 'service_unavailable'));
+  await fireEvent.press(await findTask());
+  const sendButton = await screen.findByRole('button', { name: 'Send now' });
+  services.server.handle('PATCH /tasks/:id', planServer.handlers['PATCH /tasks/:id']);
+
+  await fireEvent.press(sendButton);
+
+  await waitFor(() => expect(planServer.plans[0]!.steps[0]!.tasks[0]!.done).toBe(true));
+});
+
+test('an edit that the phone cannot store is reported', async () => {
+  const { services, setOnline } = await openHome();
+  await setOnline(false);
+  jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await fireEvent.press(await findTask());
+
+  expect(await screen.findByText("This phone can't save changes")).toBeOnTheScreen();
+});
+
+test('notes on a step that was deleted elsewhere can be copied from the notice', async () => {
+  const { services, planServer, setOnline } = await openHome();
+  await setOnline(false);
+  await fireEvent.press(screen.getAllByRole('button', { name: /^Open step/ })[0]!);
+  await fireEvent.changeText(await screen.findByLabelText('Notes'), 'Ask for bed 4');
+  planServer.plans[0]!.steps = [];
+  await setOnline(true);
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Copy notes' }));
+
+  expect(services.clipboard.copyText).toHaveBeenCalledWith('Ask for bed 4');
+});
