@@ -1,0 +1,40 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import type { Plan, Profile } from '@/api/generated/schema';
+import { addCalendarDays, toCalendarDate } from '@/domain/calendarDate';
+
+import { installPlanServer } from './fakes/planServer';
+import { createFakeServices } from './fakeServices';
+import { renderSignedInApp } from './renderApp';
+
+export const getDate = (dayOffset: number) =>
+  addCalendarDays(toCalendarDate(new Date()), dayOffset);
+
+export async function press(role: string, name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function chooseDate(label: RegExp, date: string) {
+  await press('button', label);
+  await fireEvent.changeText(screen.getByLabelText('Date'), date);
+  await press('button', 'Done');
+}
+
+/** Opens Home. `serverPlans` is the server's mutable state. */
+export async function renderHome(plans: Plan[], profile: Partial<Profile> = {}) {
+  const services = createFakeServices(profile);
+  const serverPlans = installPlanServer(services.server, plans).plans;
+  await renderSignedInApp(services);
+  return { services, serverPlans };
+}
+
+/** Reports a move to the background and back, upon which the app refetches. */
+export async function returnToForeground() {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([type]) => type === 'change');
+  for (const state of ['background', 'active'] as const) {
+    await act(() => listeners.forEach(([, listener]) => listener(state)));
+  }
+}
