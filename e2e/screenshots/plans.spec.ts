@@ -48,6 +48,16 @@ async function capture(page: Page, text: string | RegExp, name: string) {
   await captureScreen(page, name);
 }
 
+/** Keeps a notice on screen for as long as its screenshots take. */
+function suspendLongTimers(page: Page) {
+  return page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    const setTimeout = (handler: TimerHandler, delayMs = 0) =>
+      startTimer(handler, delayMs > 2000 ? 600_000 : delayMs);
+    Object.assign(window, { setTimeout });
+  });
+}
+
 async function openStep(page: Page, title: string) {
   await pressButton(page, /^Open plan/);
   await page.getByRole('button', { name: `Open step, ${title}` }).click();
@@ -92,7 +102,7 @@ test('Plan Detail', async ({ page }) => {
   await signIn(page, user);
   await pressButton(page, /^Open plan/);
   await capture(page, 'Release date', 'plan');
-  await pressButton(page, /^Change the release date/);
+  await pressButton(page, /^Release date/);
   await capture(page, 'Move the dates', 'plan-reschedule');
   await pressButton(page, 'Close');
   await pressButton(page, 'Go to First 30 days');
@@ -157,12 +167,14 @@ test('before separation, and milestones', async ({ page }) => {
   await pressButton(page, /^Open plan/);
   await capture(page, 'Separation date', 'plan-military');
 
+  await suspendLongTimers(page);
   const checkbox = page.getByRole('checkbox', { name: plan.steps[0].title });
   await checkbox.click();
   await capture(page, /: all done$/, 'milestone-phase');
   for (const { id } of plan.steps) await user.api.patch(`/steps/${id}`, { data: { done: true } });
   await expect(page.getByRole('progressbar')).toHaveText('100%');
-  await checkbox.click({ clickCount: 2, delay: 100 });
+  await checkbox.uncheck();
+  await checkbox.check();
   await capture(page, 'The whole plan is done', 'milestone-plan');
   await pressButton(page, 'Back');
   await capture(page, 'Every step is done', 'home-finished');

@@ -78,8 +78,8 @@ test('a new release date moves the open steps and uses no quota', async ({ page 
   const plan = await generatePlan(user, { releaseStatus: 'pre_release', releaseDate: getDate(30) });
   await openPlan(page, user);
 
-  await pressButton(page, /^Change the release date/);
-  await chooseDate(page, getDate(90));
+  await pressButton(page, /^Release date/);
+  await chooseDate(page, getDate(90), /^New date/);
   await pressButton(page, 'Move the dates');
 
   await expect(page.getByText('The dates are moved.')).toBeVisible();

@@ -25,7 +25,7 @@ test('splits open tasks into overdue and today', () => {
   expect([getIds(overdueItems), getIds(todayItems)]).toEqual([['overdue'], ['today']]);
 });
 
-test('sorts safety before legal before routine, then by due date', () => {
+test('sorts safety and legal tasks before routine ones, then by due date', () => {
   const plan = createPlan({
     steps: [
       createStep({
@@ -37,8 +37,8 @@ test('sorts safety before legal before routine, then by due date', () => {
   });
 
   expect(getIds(buildAgenda(plan, TODAY).overdueItems)).toEqual([
-    'safety',
     'legal',
+    'safety',
     'oldest',
     'routine',
   ]);
@@ -67,7 +67,7 @@ test('hides the open tasks of a done step', () => {
 test.each([
   ['has no tasks', []],
   ['was unticked after its tasks were done', [createDueTask('done', YESTERDAY, true)]],
-])('lists the step itself when it %s', (...tasks: Task[]) => {
+])('lists the step itself when it %s', (_, tasks) => {
   const plan = createPlan({ steps: [createStep({ id: 'step', dueDate: TODAY, tasks })] });
 
   expect(getIds(listOpenItems(plan))).toEqual(['step']);

@@ -1,4 +1,4 @@
-import type { Plan, Step, StepKind, Task } from '@/api/generated/schema';
+import type { Plan, Step, Task } from '@/api/generated/schema';
 
 import { type CalendarDate, compareCalendarDates } from './calendarDate';
 import { countDone } from './planSections';
@@ -22,11 +22,14 @@ export interface Agenda {
   totalCount: number;
 }
 
-const KIND_PRIORITIES: Record<StepKind, number> = { safety: 0, legal: 1, routine: 2 };
+/** Sorts safety and legal items before routine ones. */
+function compareUrgency(left: AgendaItem, right: AgendaItem): number {
+  return Number(left.step.kind === 'routine') - Number(right.step.kind === 'routine');
+}
 
 function compareItems(left: AgendaItem, right: AgendaItem): number {
   return (
-    KIND_PRIORITIES[left.step.kind] - KIND_PRIORITIES[right.step.kind] ||
+    compareUrgency(left, right) ||
     compareCalendarDates(left.dueDate, right.dueDate) ||
     left.step.order - right.step.order
   );
@@ -71,7 +74,9 @@ export function buildAgenda(
   };
 }
 
-/** Returns overdue and today's items as one list, so that a short preview leads with safety. */
+/** Returns overdue and today's items as one list, in the plan's order of urgency. */
 export function listDueItems({ overdueItems, todayItems }: Agenda): AgendaItem[] {
-  return [...overdueItems, ...todayItems].sort(compareItems);
+  return [...overdueItems, ...todayItems].sort(
+    (left, right) => compareUrgency(left, right) || left.step.order - right.step.order,
+  );
 }

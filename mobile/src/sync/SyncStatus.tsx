@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { Banner } from '@/components/Banner';
@@ -8,7 +9,7 @@ import { useQueueState } from './useQueueState';
 import { useSync } from './useSync';
 
 /** Renders nothing while edits are being sent normally, so that a tick does not shift the page. */
-export function SyncStatus(): ReactNode {
+export function SyncStatus({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation('sync');
   const { queue } = useSync();
   const isOnline = useIsOnline();
@@ -19,16 +20,22 @@ export function SyncStatus(): ReactNode {
 
   if (hasStorageError) {
     return (
-      <Banner tone="error" title={t('storageError.title')} message={t('storageError.message')} />
+      <Banner
+        style={style}
+        tone="error"
+        title={t('storageError.title')}
+        message={t('storageError.message')}
+      />
     );
   }
   if (!isOnline) {
     const message = count > 0 ? t('offlineWaiting', { count }) : t('offline');
-    return <Banner icon="cloud-off-outline" message={message} />;
+    return <Banner style={style} icon="cloud-off-outline" message={message} />;
   }
   if (count === 0) return null;
   return (
     <Banner
+      style={style}
       icon="cloud-sync-outline"
       message={t('waiting', { count })}
       action={{ label: t('sendNow'), onPress: () => queue.sendNow() }}

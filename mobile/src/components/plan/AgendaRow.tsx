@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import type { Step, Task } from '@/api/generated/schema';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { createStyles } from '@/theme/createStyles';
+import { useAppTheme } from '@/theme/useAppTheme';
 
-import { CategoryTile } from '../CategoryTile';
+import { categoryIcons } from '../categoryIcons';
 import { Checkbox } from '../Checkbox';
+import { Icon } from '../Icon';
 import { joinLabels } from '../joinLabels';
 import { ScalePressable } from '../ScalePressable';
 import { Text } from '../Text';
@@ -26,7 +28,7 @@ interface AgendaRowProps {
   onSetDone: SetDone;
 }
 
-/** A checkbox beside a button that opens the step. Ticking keeps the row's height. */
+/** A checkbox beside a button that opens the step. */
 export const AgendaRow = memo(function AgendaRow({
   step,
   task,
@@ -35,9 +37,9 @@ export const AgendaRow = memo(function AgendaRow({
 }: AgendaRowProps): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
+  const { categories } = useAppTheme();
   const styles = useStyles();
   const item = task ?? step;
-  const stepTitle = task && step.title;
   const mark = formatStepMark(t, step);
   const isLate = getDueState({ dueDate: item.dueDate, done: false }, today) === 'overdue';
   return (
@@ -49,19 +51,34 @@ export const AgendaRow = memo(function AgendaRow({
       />
       <ScalePressable
         scale="row"
-        aria-label={joinLabels(t('openStep'), step.title, formatDueText(t, item, today), mark)}
+        aria-label={joinLabels(
+          t('openStep'),
+          step.title,
+          task?.title,
+          isLate && formatDueText(t, item, today),
+          mark,
+        )}
         onPress={() => navigation.navigate('StepDetail', { planId: step.planId, stepId: step.id })}
         style={styles.body}
       >
         <View style={styles.texts}>
-          <Text
-            variant="bodyStrong"
-            color={item.done ? 'onSurfaceVariant' : 'onSurface'}
-            style={item.done && styles.doneTitle}
-          >
-            {item.title}
-          </Text>
-          {stepTitle && <Text variant="secondary">{stepTitle}</Text>}
+          <View style={styles.titles}>
+            {task && (
+              <View style={styles.stepLine}>
+                <Icon
+                  name={categoryIcons[step.category]}
+                  size={16}
+                  color={categories[step.category].ink}
+                />
+                <Text variant="secondary" numberOfLines={1} style={styles.stepTitle}>
+                  {step.title}
+                </Text>
+              </View>
+            )}
+            <Text variant="bodyStrong" color={item.done ? 'onSurfaceVariant' : 'onSurface'}>
+              {item.title}
+            </Text>
+          </View>
           {(isLate || mark) && (
             <WrapRow style={styles.tags}>
               {isLate && <DueTag item={item} today={today} />}
@@ -69,23 +86,31 @@ export const AgendaRow = memo(function AgendaRow({
             </WrapRow>
           )}
         </View>
-        <CategoryTile category={step.category} size={36} />
+        <Icon name="chevron-right" size={22} />
       </ScalePressable>
     </View>
   );
 });
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+  },
   body: {
     flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.xs,
     paddingVertical: spacing.md,
-    paddingRight: spacing.md,
+    paddingRight: spacing.sm,
   },
-  texts: { flex: 1, gap: spacing.xxs },
-  doneTitle: { textDecorationLine: 'line-through' },
-  tags: { gap: spacing.xs, marginTop: spacing.xs },
+  texts: { flex: 1, gap: spacing.xs + spacing.xxs },
+  // The step is drawn below its task, and is first in reading order because the button opens it.
+  titles: { flexDirection: 'column-reverse', gap: spacing.xxs },
+  stepLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  stepTitle: { flex: 1 },
+  tags: { gap: spacing.xs },
 }));

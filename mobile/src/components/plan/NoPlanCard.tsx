@@ -26,7 +26,7 @@ export function NoPlanCard({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
         {t(`${textKey}.title`)}
       </Text>
       <Text color="onSurfaceVariant" align="center">
-        {t(`${textKey}.message`)}
+        {isExhausted ? t('quota.startLater') : t(`${textKey}.message`)}
       </Text>
       {!isExhausted && (
         <Button

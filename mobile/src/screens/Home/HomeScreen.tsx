@@ -23,18 +23,14 @@ export function HomeScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh(query.refetch);
   const plan = query.data;
   return (
-    <Screen
-      title={t('title')}
-      right={<HelpButton isCompact />}
-      header={<SyncStatus />}
-      {...pullToRefresh}
-    >
+    <Screen title={t('title')} right={<HelpButton isCompact />} {...pullToRefresh}>
+      <SyncStatus />
       {plan === undefined && <QueryPlaceholder query={query} />}
-      {plan === null && <NoPlanCard />}
       {plan && <ActivePlanCard plan={plan} today={today} />}
       {plan && <TodayPreview key={plan.id} plan={plan} today={today} />}
       {plan && <ReminderOffer />}
       <UnfinishedWork />
+      {plan === null && <NoPlanCard />}
       <ShortcutTiles />
     </Screen>
   );

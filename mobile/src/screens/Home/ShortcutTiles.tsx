@@ -10,6 +10,7 @@ import { joinLabels } from '@/components/joinLabels';
 import { PastelCard } from '@/components/PastelCard';
 import { useQuota } from '@/components/plan/useQuota';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PastelName } from '@/theme/colors';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -34,6 +35,7 @@ function ShortcutTile({
 }: ShortcutTileProps): ReactElement {
   const { colors, pastels } = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const pastel = disabled
     ? { tint: colors.surfaceDisabled, ink: colors.outline }
     : pastels[pastelName];
@@ -43,7 +45,7 @@ function ShortcutTile({
       aria-label={joinLabels(title, description)}
       disabled={disabled}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, !isLargeText && styles.halfTile]}
     >
       <IconTile icon={icon} colors={{ tint: colors.surface, ink: pastel.ink }} />
       <View>
@@ -62,8 +64,9 @@ export function ShortcutTiles(): ReactElement {
   const navigation = useNavigation();
   const county = useProfile().data?.county;
   const quota = useQuota();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.tiles}>
+    <View style={isLargeText ? styles.stackedTiles : styles.tiles}>
       <ShortcutTile
         icon="plus"
         pastelName="yellow"

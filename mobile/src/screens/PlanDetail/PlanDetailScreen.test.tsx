@@ -58,7 +58,7 @@ test('a military plan says separation and never release', async () => {
   await renderPlan({ transitionType: 'military', steps: [createStep({ isBeforeRelease: true })] });
   expect(screen.getByRole('heading', { name: 'Before separation' })).toBeOnTheScreen();
 
-  await press('button', /^Change the separation date/);
+  await press('button', /^Separation date/);
 
   expect(screen.queryAllByText(/release/i)).toEqual([]);
 });

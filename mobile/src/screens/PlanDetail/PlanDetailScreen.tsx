@@ -6,7 +6,6 @@ import { UnfinishedPlanCard } from '@/components/plan/UnfinishedPlanCard';
 import { Screen } from '@/components/Screen';
 import { isUnfinished } from '@/domain/planList';
 import type { StackScreenProps } from '@/navigation/routes';
-import { SyncStatus } from '@/sync/SyncStatus';
 
 import { StepList } from './StepList';
 import { Toolbar } from './Toolbar';
@@ -26,15 +25,7 @@ export function PlanDetailScreen({
     );
   }
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <>
-          <Toolbar planId={plan.id} />
-          <SyncStatus />
-        </>
-      }
-    >
+    <Screen isScrollable={false} header={<Toolbar planId={plan.id} />}>
       <StepList plan={plan} />
     </Screen>
   );

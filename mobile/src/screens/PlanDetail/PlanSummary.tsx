@@ -9,12 +9,13 @@ import { useEditProfile } from '@/api/profile/useEditProfile';
 import { Banner } from '@/components/Banner';
 import { PastelCard } from '@/components/PastelCard';
 import { PlanDetailLines } from '@/components/plan/PlanDetailLines';
+import { RingRow } from '@/components/plan/RingRow';
 import { usePlanOverview } from '@/components/plan/usePlanOverview';
 import { usePlanSubtitle } from '@/components/plan/usePlanSubtitle';
-import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { splitParagraphs } from '@/domain/planSections';
+import { SyncStatus } from '@/sync/SyncStatus';
 import { getPastelForId } from '@/theme/colors';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -61,19 +62,17 @@ export function PlanSummary({ plan, today }: { plan: Plan; today: CalendarDate }
   const [introduction, ...notices] = splitParagraphs(plan.summary);
   return (
     <View style={styles.summary}>
+      <SyncStatus />
       <StatusBanner plan={plan} />
       <PastelCard colors={pastel} style={styles.summaryCard}>
-        <View style={styles.summaryTitleRow}>
-          <View style={styles.summaryTitles}>
-            <Text variant="title">{plan.title}</Text>
-            <PlanDetailLines
-              lines={[subtitle, stepsDoneText]}
-              overdueText={overdueText}
-              ruleColor={pastel.ink}
-            />
-          </View>
-          <ProgressRing percent={plan.percentDone} size={76} />
-        </View>
+        <RingRow percent={plan.percentDone} ringSize={76}>
+          <Text variant="title">{plan.title}</Text>
+          <PlanDetailLines
+            lines={[subtitle, stepsDoneText]}
+            overdueText={overdueText}
+            ruleColor={pastel.ink}
+          />
+        </RingRow>
         {!!introduction && <Text>{introduction}</Text>}
         <ReleaseDateRow plan={plan} today={today} />
       </PastelCard>

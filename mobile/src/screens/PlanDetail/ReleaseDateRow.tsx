@@ -63,7 +63,7 @@ function RescheduleSheet({
       <RequestBanner error={reschedule.error} />
       <Text color="onSurfaceVariant">{t('reschedule.message')}</Text>
       <DateField
-        label={t(`reschedule.${plan.transitionType}.label`)}
+        label={t('reschedule.newDate')}
         value={releaseDate}
         {...dateRange}
         onChange={setReleaseDate}
@@ -77,19 +77,20 @@ export function ReleaseDateRow({ plan, today }: ReleaseDateRowProps): ReactEleme
   const { colors } = useAppTheme();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const label = t(`reschedule.${plan.transitionType}.label`);
   const dateText = formatLongDate(plan.releaseDate);
   return (
     <>
       <ScalePressable
         scale="row"
-        aria-label={joinLabels(t(`reschedule.${plan.transitionType}.title`), dateText)}
+        aria-label={joinLabels(label, dateText, t('common:actions.change'))}
         onPress={() => setIsOpen(true)}
         style={styles.releaseDate}
       >
         <Icon name="calendar-blank-outline" size={22} color={colors.primary} />
         <View style={styles.fill}>
           <Text variant="caption" color="onSurfaceVariant">
-            {t(`reschedule.${plan.transitionType}.label`)}
+            {label}
           </Text>
           <Text variant="label">{dateText}</Text>
         </View>

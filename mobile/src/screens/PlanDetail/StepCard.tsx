@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,24 +31,21 @@ interface StepCardProps {
   onSetDone: SetDone;
 }
 
-function ResourceLine({
-  resource: { name, active, county },
-}: {
-  resource: Resource;
-}): ReactElement {
+function formatResourceName(t: TFunction<'plan'>, { name, active }: Resource): string {
+  return active ? name : t('resourceUnavailable', { name });
+}
+
+function ResourceLine({ resource }: { resource: Resource }): ReactElement {
   const { t } = useTranslation('plan');
+  const { colors } = useAppTheme();
   const styles = useStyles();
-  const color = active ? 'onPrimaryContainer' : 'warning';
-  const activeIcon = county ? 'map-marker-outline' : 'phone-outline';
+  const color = resource.active ? 'onPrimaryContainer' : 'error';
+  const activeIcon = resource.county ? 'map-marker-outline' : 'phone-outline';
   return (
     <View style={styles.resourceLine}>
-      <Icon
-        name={active ? activeIcon : 'alert-outline'}
-        size={16}
-        color={useAppTheme().colors[color]}
-      />
+      <Icon name={resource.active ? activeIcon : 'alert-outline'} size={16} color={colors[color]} />
       <Text variant="label" color={color} numberOfLines={1} style={styles.fill}>
-        {active ? name : t('resourceUnavailable', { name })}
+        {formatResourceName(t, resource)}
       </Text>
     </View>
   );
@@ -63,6 +61,9 @@ export const StepCard = memo(function StepCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const linkedResources = getLinkedResources({ resources }, step);
+  const [introduction] = splitParagraphs(step.description);
+  // The legal mark already names that category.
+  const hasCategoryTag = step.kind !== 'legal' || step.category !== 'legal';
   return (
     <Card style={styles.stepCard}>
       <Checkbox
@@ -76,8 +77,10 @@ export const StepCard = memo(function StepCard({
           t('openStep'),
           step.title,
           formatDueText(t, step, today),
-          t(`common:categories.${step.category}.short`),
+          hasCategoryTag && t(`common:categories.${step.category}.short`),
           formatStepMark(t, step),
+          introduction,
+          ...linkedResources.map((resource) => formatResourceName(t, resource)),
         )}
         onPress={() => navigation.navigate('StepDetail', { planId: step.planId, stepId: step.id })}
         style={styles.stepBody}
@@ -94,12 +97,12 @@ export const StepCard = memo(function StepCard({
         </View>
         <WrapRow style={styles.tags}>
           <DueTag item={step} today={today} />
-          <CategoryTag category={step.category} />
+          {hasCategoryTag && <CategoryTag category={step.category} />}
           <StepMarkTag step={step} />
         </WrapRow>
-        {!!step.description && (
+        {introduction && (
           <Text variant="secondary" numberOfLines={2}>
-            {splitParagraphs(step.description)[0]}
+            {introduction}
           </Text>
         )}
         {linkedResources.length > 0 && (

@@ -23,6 +23,7 @@ import { useSectionScroll } from './useSectionScroll';
 
 /** The list's header is at index 0, so this is the first row. */
 const STICKY_INDICES = [1];
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 20 };
 
 export function StepList({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation(['plan', 'common']);
@@ -77,6 +78,7 @@ export function StepList({ plan }: { plan: Plan }): ReactElement {
         data={rows}
         renderItem={renderRow}
         stickyHeaderIndices={rows.length > 0 ? STICKY_INDICES : undefined}
+        viewabilityConfig={VIEWABILITY_CONFIG}
         initialNumToRender={7}
         windowSize={9}
         // On Android, clipping subviews breaks sticky rows.

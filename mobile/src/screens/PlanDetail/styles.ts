@@ -8,8 +8,6 @@ export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
 
   summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   summaryCard: { gap: spacing.md },
-  summaryTitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  summaryTitles: { flex: 1, gap: spacing.sm },
   notice: { paddingHorizontal: spacing.xs },
   releaseDate: {
     minHeight: sizes.control,

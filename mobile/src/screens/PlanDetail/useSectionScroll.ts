@@ -36,9 +36,9 @@ export function useSectionScroll(listRef: RefObject<FlatList<Row> | null>): Sect
   // Held in state because FlatList does not accept a new onViewableItemsChanged.
   const [onViewableItemsChanged] = useState<ListCallbacks['onViewableItemsChanged']>(() => {
     const handleChange: ListCallbacks['onViewableItemsChanged'] = ({ viewableItems }) => {
+      const sectionKeys = viewableItems.flatMap(({ item }) => item.sectionKey ?? []);
       // The first viewable row lies under the sticky bar.
-      const row = (viewableItems[1] ?? viewableItems[0])?.item;
-      setVisibleSectionKey(row?.sectionKey);
+      setVisibleSectionKey(sectionKeys[1] ?? sectionKeys[0]);
     };
     return handleChange;
   });

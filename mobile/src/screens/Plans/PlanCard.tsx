@@ -9,7 +9,8 @@ import { IconTile } from '@/components/IconTile';
 import { joinLabels } from '@/components/joinLabels';
 import { PastelCard } from '@/components/PastelCard';
 import { PlanDetailLines } from '@/components/plan/PlanDetailLines';
-import { getDisplayedStatus, PlanStatusTag } from '@/components/plan/PlanStatusTag';
+import { getDisplayedStatus } from '@/components/plan/PlanStatusTag';
+import { PlanTitle } from '@/components/plan/PlanTitle';
 import { usePlanOverview } from '@/components/plan/usePlanOverview';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
@@ -41,9 +42,10 @@ export const PlanCard = memo(function PlanCard({
   const isArchived = status === 'archived';
   const pastel = pastels[isArchived ? 'slate' : getPastelForId(plan.id)];
   const percentText = t('common:progress.percent', { percent: plan.percentDone });
+  const subjectText = plan.subjectLabel && t('plan:forSubject', { label: plan.subjectLabel });
+  const createdDate = formatShortDate(toCalendarDate(new Date(plan.createdAt)), today);
   const lines = [
-    plan.subjectLabel && t('plan:forSubject', { label: plan.subjectLabel }),
-    t('started', { date: formatShortDate(toCalendarDate(new Date(plan.createdAt)), today) }),
+    [subjectText, t('started', { date: createdDate })].filter(Boolean).join(' · '),
     isArchived ? null : nextDueText,
   ];
   const shownOverdueText = isArchived ? null : overdueText;
@@ -71,10 +73,7 @@ export const PlanCard = memo(function PlanCard({
           />
         </View>
         <View style={styles.titles}>
-          <PlanStatusTag status={status} />
-          <Text variant="title" isHeading={false}>
-            {plan.title}
-          </Text>
+          <PlanTitle title={plan.title} status={status} />
         </View>
         <View style={styles.details}>
           <PlanDetailLines lines={lines} overdueText={shownOverdueText} ruleColor={pastel.ink} />

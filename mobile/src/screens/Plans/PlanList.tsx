@@ -17,6 +17,7 @@ import { isUnfinished } from '@/domain/planList';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { useToday } from '@/hooks/useToday';
+import { SyncStatus } from '@/sync/SyncStatus';
 
 import { DraftRow } from './DraftRow';
 import { PlanActions } from './PlanActions';
@@ -93,6 +94,7 @@ export function PlanList(): ReactElement {
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           <>
+            <SyncStatus style={styles.notice} />
             <QuotaNotice style={styles.notice} />
             {hasOnlyArchivedPlans && <NoPlanCard style={styles.notice} />}
           </>

@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { joinLabels } from '@/components/joinLabels';
 import { useQuota } from '@/components/plan/useQuota';
 import { Screen } from '@/components/Screen';
-import { SyncStatus } from '@/sync/SyncStatus';
 
 import { PlanList } from './PlanList';
 
@@ -20,7 +19,6 @@ export function PlansScreen(): ReactElement {
       isScrollable={false}
       title={t('title')}
       subtitle={quota.isExhausted ? undefined : t('remaining', { quota: quota.text })}
-      header={<SyncStatus />}
       right={
         <Button
           isCompact

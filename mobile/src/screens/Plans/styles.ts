@@ -12,7 +12,7 @@ export const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   clientHeading: { paddingTop: spacing.xs, paddingRight: spacing.xs },
 
   card: { minHeight: 160, gap: spacing.md },
-  titles: { gap: spacing.sm + spacing.xxs, marginRight: sizes.touchTarget - spacing.lg },
+  titles: { marginRight: sizes.touchTarget - spacing.lg },
   details: { gap: spacing.md, marginRight: CORNER_TILE_SIZE - spacing.lg },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   progressBar: { flex: 1 },

@@ -70,10 +70,10 @@ export function StepDetailScreen({
       title={t(`common:phases.${getSectionKey(plan, step)}`)}
       subtitle={plan.subjectLabel ? t('plan:forSubject', { label: plan.subjectLabel }) : undefined}
       onBack={goBack}
-      header={<SyncStatus />}
       scrollRef={scrollRef}
       contentStyle={styles.content}
     >
+      <SyncStatus />
       <StepHeader plan={plan} step={step} today={today} />
       <DueDateField step={step} />
       <TaskSection plan={plan} step={step} today={today} />

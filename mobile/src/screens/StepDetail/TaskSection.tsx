@@ -39,7 +39,7 @@ function TaskRow({ task, isStepDone, today, onChange }: TaskRowProps): ReactElem
     <CheckboxRow
       isMutedWhenChecked
       label={task.title}
-      aria-label={joinLabels(task.title, !task.done && dueText)}
+      aria-label={joinLabels(task.title, dueText)}
       isChecked={task.done}
       onChange={onChange}
     >

@@ -17,6 +17,9 @@ import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useStyles } from './styles';
 
+/** A virtualized list needs a full-height sheet, which a few plans would leave mostly empty. */
+const MAX_UNVIRTUALIZED_COUNT = 8;
+
 function formatPlanName({ subjectLabel, title }: PlanListItem): string {
   return subjectLabel ? `${subjectLabel} · ${title}` : title;
 }
@@ -57,6 +60,18 @@ export function PlanSwitcher(): ReactElement | null {
     setIsOpen(false);
   }
 
+  function renderChoice(plan: PlanListItem): ReactElement {
+    return (
+      <PlanChoice
+        key={plan.id}
+        plan={plan}
+        isSelected={plan.id === activePlanId}
+        onPress={() => selectPlan(plan.id)}
+      />
+    );
+  }
+
+  const isVirtualized = readyPlans.length > MAX_UNVIRTUALIZED_COUNT;
   return (
     <>
       <FilterChip
@@ -70,22 +85,20 @@ export function PlanSwitcher(): ReactElement | null {
       />
       <Sheet
         isVisible={isOpen}
-        isScrollable={false}
+        isScrollable={!isVirtualized}
         title={t('switchPlan')}
         subtitle={t('switchPlanHint')}
         onClose={() => setIsOpen(false)}
       >
-        <FlatList
-          data={readyPlans}
-          contentContainerStyle={styles.choices}
-          renderItem={({ item }) => (
-            <PlanChoice
-              plan={item}
-              isSelected={item.id === activePlanId}
-              onPress={() => selectPlan(item.id)}
-            />
-          )}
-        />
+        {isVirtualized ? (
+          <FlatList
+            data={readyPlans}
+            contentContainerStyle={styles.choices}
+            renderItem={({ item }) => renderChoice(item)}
+          />
+        ) : (
+          readyPlans.map(renderChoice)
+        )}
       </Sheet>
     </>
   );

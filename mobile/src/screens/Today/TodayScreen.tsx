@@ -21,12 +21,8 @@ export function TodayScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh(query.refetch);
   const plan = query.data;
   return (
-    <Screen
-      title={t('title')}
-      subtitle={formatWeekdayDate(today)}
-      header={<SyncStatus />}
-      {...pullToRefresh}
-    >
+    <Screen title={t('title')} subtitle={formatWeekdayDate(today)} {...pullToRefresh}>
+      <SyncStatus />
       <PlanSwitcher />
       {plan === undefined && <QueryPlaceholder query={query} />}
       {plan === null && <NoPlanCard />}
