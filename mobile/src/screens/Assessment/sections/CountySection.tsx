@@ -17,6 +17,8 @@ import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
 
+const LOCATION_ERROR_STATUSES = ['denied', 'timedOut', 'outside'] as const;
+
 export function CountySection(): ReactElement {
   const { t } = useTranslation(['assessment', 'common', 'location']);
   const styles = useStyles();
@@ -25,8 +27,7 @@ export function CountySection(): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [isLocationErrorVisible, setIsLocationErrorVisible] = useState(false);
   const { county } = answers;
-  const isLocationError =
-    state.status === 'denied' || state.status === 'timedOut' || state.status === 'outside';
+  const locationErrorStatus = LOCATION_ERROR_STATUSES.find((status) => status === state.status);
 
   // A late position must not replace a county that the user has since chosen or moved past.
   const shouldApplyLocation = useRef(false);
@@ -69,10 +70,10 @@ export function CountySection(): ReactElement {
         {state.status === 'found' && state.county === county && (
           <Banner tone="success" message={t('county.found', { county })} />
         )}
-        {isLocationError && isLocationErrorVisible && (
+        {locationErrorStatus && isLocationErrorVisible && (
           <Banner
             tone="warning"
-            message={t(`location:${state.status}`)}
+            message={t(`location:${locationErrorStatus}`)}
             action={{ label: t('common:county.title'), onPress: () => setIsPickerVisible(true) }}
           />
         )}
