@@ -65,19 +65,19 @@ class DirectoryAdmin(ModelAdmin):
 @admin.register(Resource)
 class ResourceAdmin(DirectoryAdmin):
     form = ResourceForm
-    list_display = ("name", "resource_type", "county", "phone", "verified_at", "active")
-    list_filter = (
+    list_display = ["name", "resource_type", "county", "phone", "verified_at", "active"]
+    list_filter = [
         "active",
         ReviewReasonFilter,
         "veteran_focused",
         CategoryFilter,
         "county",
         "resource_type",
-    )
-    search_fields = ("name", "key", "city", "street", "phone")
-    ordering = ("name", "key")
-    actions = ("mark_verified_today", "deactivate", "reactivate")
-    autocomplete_fields = ("source",)
+    ]
+    search_fields = ["name", "key", "city", "street", "phone"]
+    ordering = ["name", "key"]
+    actions = ["mark_verified_today", "deactivate", "reactivate"]
+    autocomplete_fields = ["source"]
     fieldsets = (
         (None, {"fields": ("name", "key", "active", "verified_at", "describe_reports", "source")}),
         ("Contact", {"fields": ("phone", "website", "hours")}),
@@ -139,10 +139,10 @@ class ResourceAdmin(DirectoryAdmin):
 
 @admin.register(ReviewQueueItem)
 class ReviewQueueAdmin(ResourceAdmin):
-    list_display = ("name", "describe_reports", "verified_at", "phone", "county", "resource_type")
-    list_filter = (ReviewReasonFilter, CategoryFilter, "county", "resource_type")
-    ordering = ()
-    actions = ("mark_verified_today", "deactivate")
+    list_display = ["name", "describe_reports", "verified_at", "phone", "county", "resource_type"]
+    list_filter = [ReviewReasonFilter, CategoryFilter, "county", "resource_type"]
+    ordering = []
+    actions = ["mark_verified_today", "deactivate"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Resource]:
         return filter_review_queue(resources=super().get_queryset(request))
@@ -153,8 +153,8 @@ class ReviewQueueAdmin(ResourceAdmin):
 
 @admin.register(Source)
 class SourceAdmin(DirectoryAdmin):
-    list_display = ("id", "publisher", "terms", "attribution")
-    search_fields = ("id", "publisher", "title")
+    list_display = ["id", "publisher", "terms", "attribution"]
+    search_fields = ["id", "publisher", "title"]
 
     def get_readonly_fields(self, request: HttpRequest, obj: Source | None = None) -> list[str]:
         return ["id"] if obj else []

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from datetime import date
+from typing import Any
 
 from django.db.models import Count, F, Q, QuerySet
 from django.utils import timezone
@@ -23,8 +24,8 @@ def annotate_review_state(*, resources: QuerySet[Resource]) -> QuerySet[Resource
     ).prefetch_related("reports")
 
 
-def filter_review_queue(*, resources: QuerySet[Resource]) -> QuerySet[Resource]:
-    """Order the most reported first, then the most useful type, then the oldest data."""
+def filter_review_queue(*, resources: QuerySet[Any]) -> QuerySet[Resource]:
+    """Filter annotated `resources`: most reported first, then most useful, then oldest."""
     return resources.filter(Q(report_count__gt=0) | Q(is_outdated=True), active=True).order_by(
         "-report_count", TYPE_RANK, F("verified_at").asc(nulls_first=True), "key"
     )
