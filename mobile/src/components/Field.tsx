@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 export interface FieldProps {
   label: string;
+  /** Use `heading` for a field that is a whole section of its screen. */
+  labelVariant?: 'label' | 'heading';
   /** Shown below the control while there is no `error`. */
   hint?: string;
   error?: string;
@@ -16,6 +18,7 @@ export interface FieldProps {
 /** Puts a label above a control, and its hint or error and a counter below. */
 export function Field({
   label,
+  labelVariant = 'label',
   hint,
   error,
   counter,
@@ -24,7 +27,7 @@ export function Field({
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Text variant="label" style={styles.label}>
+      <Text variant={labelVariant} style={styles.label}>
         {label}
       </Text>
       {children}

@@ -18,6 +18,7 @@ export interface InfoItem {
   /** Defaults to a chevron on a pressable row. */
   trailingIcon?: IconName;
   'aria-label'?: string;
+  accessibilityHint?: string;
 }
 
 export function InfoRow({
@@ -27,6 +28,7 @@ export function InfoRow({
   onPress,
   trailingIcon = 'chevron-right',
   'aria-label': ariaLabel,
+  accessibilityHint,
 }: InfoItem): ReactElement {
   const { colors } = useAppTheme();
   const styles = useRowStyles();
@@ -48,6 +50,7 @@ export function InfoRow({
     <ScalePressable
       scale="row"
       aria-label={ariaLabel ?? joinLabels(title, description)}
+      accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
       style={styles.row}
     >

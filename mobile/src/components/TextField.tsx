@@ -21,6 +21,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({
   label,
+  labelVariant,
   hint,
   error,
   isPassword = false,
@@ -38,7 +39,7 @@ export function TextField({
   const { value, maxLength, multiline, editable } = inputProps;
   const counter = hasCounter ? t('field.counter', { length: value.length, maxLength }) : undefined;
   return (
-    <Field label={label} hint={hint} error={error} counter={counter}>
+    <Field label={label} labelVariant={labelVariant} hint={hint} error={error} counter={counter}>
       <View
         style={[
           fieldStyles.box,

@@ -28,10 +28,10 @@ export function HomeScreen(): ReactElement {
       {plan === undefined && <QueryPlaceholder query={query} />}
       {plan && <ActivePlanCard plan={plan} today={today} />}
       {plan && <TodayPreview key={plan.id} plan={plan} today={today} />}
-      {plan && <ReminderOffer />}
       <UnfinishedWork />
       {plan === null && <NoPlanCard />}
       <ShortcutTiles />
+      {plan && plan.openStepDueDates.length > 0 && <ReminderOffer />}
     </Screen>
   );
 }

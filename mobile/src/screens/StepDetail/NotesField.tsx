@@ -59,6 +59,7 @@ export function NotesField({ step, scrollRef }: NotesFieldProps): ReactElement {
         multiline
         hasCounter
         label={t('notes.title')}
+        labelVariant="heading"
         placeholder={t('notes.placeholder')}
         hint={getHint()}
         error={hasStorageError ? t('notes.notSaved') : undefined}

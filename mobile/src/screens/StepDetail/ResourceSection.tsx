@@ -85,10 +85,7 @@ export function ResourceSection({ plan, step }: { plan: Plan; step: Step }): Rea
             icon="phone-outline"
             title={fallbackLine.name}
             description={t('resources.callLine', { phone: fallbackLine.phone })}
-            aria-label={joinLabels(
-              fallbackLine.name,
-              t('resources.callLine', { phone: getSpokenPhone(fallbackLine.phone) }),
-            )}
+            accessibilityHint={getSpokenPhone(fallbackLine.phone)}
             onPress={() => call(fallbackLine.phone)}
           />
         )}

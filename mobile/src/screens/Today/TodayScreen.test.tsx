@@ -1,6 +1,6 @@
 import { createPlan, createStep, createTask } from '@test/fixtures/plans';
 import { getDate, press, renderHome, returnToForeground } from '@test/planScreens';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Plan, Task } from '@/api/generated/schema';
@@ -16,7 +16,6 @@ async function renderToday(...plans: Plan[]) {
   return result;
 }
 
-/** Moves the clock and leaves the timers real. */
 function setClock(timestamp: string) {
   jest.useFakeTimers({ advanceTimers: true, now: new Date(timestamp) });
 }
@@ -74,6 +73,16 @@ test('a task is due today at 21:30 in New York, and overdue on the next morning'
   await returnToForeground();
 
   expect(screen.getByText('Overdue · Sun, Mar 14')).toBeOnTheScreen();
+});
+
+test('rolls over at midnight while the screen is open', async () => {
+  setClock('2027-03-14T23:50:00-04:00');
+  await renderToday(createPlanWithTasks({ dueDate: '2027-03-15' }));
+  await screen.findByText('Nothing due today');
+
+  await act(() => jest.advanceTimersByTime(11 * 60_000));
+
+  expect(screen.getByRole('heading', { name: 'Due today' })).toBeOnTheScreen();
 });
 
 test('switching plans shows the tasks of the chosen plan', async () => {
