@@ -34,8 +34,11 @@ const SHORT_PLAN_ANSWERS = { transitionType: 'military', county: 'Tyrrell', need
 async function savePdf(page: Page, name: string) {
   const documentPage = await shareDocument(page);
   const path = join(ROOT_DIRECTORY, 'screenshots', 'pdf', `${name}.pdf`);
-  await documentPage.pdf({ path, preferCSSPageSize: true });
-  await documentPage.close();
+  // The shared tab is busy with its print dialog, so a second tab renders the PDF.
+  const printPage = await page.context().newPage();
+  await printPage.setContent(await documentPage.content());
+  await printPage.pdf({ path, preferCSSPageSize: true });
+  await Promise.all([documentPage.close(), printPage.close()]);
 }
 
 test('Export of a long plan', async ({ page }) => {

@@ -1,8 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStyles } from '@/theme/createStyles';
+
+/** The share of the row, in percent, that is left after the gap on the narrowest phone. */
+const AVAILABLE_PERCENT = 94;
 
 interface ButtonRowProps {
   children: ReactNode;
@@ -10,15 +12,21 @@ interface ButtonRowProps {
   weights?: readonly number[];
 }
 
-/** Lays buttons side by side, or stacks them when the system text size is large. */
+/** Lays buttons side by side, or stacks them when their labels do not fit. */
 export function ButtonRow({ children, weights }: ButtonRowProps): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  if (isLargeText) return <View style={styles.column}>{children}</View>;
+  const cells = Children.toArray(children).map((child, index) => ({
+    child,
+    weight: weights?.[index] ?? 1,
+  }));
+  const totalWeight = cells.reduce((sum, { weight }) => sum + weight, 0);
   return (
     <View style={styles.row}>
-      {Children.toArray(children).map((child, index) => (
-        <View key={index} style={{ flex: weights?.[index] ?? 1 }}>
+      {cells.map(({ child, weight }, index) => (
+        <View
+          key={index}
+          style={[styles.cell, { minWidth: `${(AVAILABLE_PERCENT * weight) / totalWeight}%` }]}
+        >
           {child}
         </View>
       ))}
@@ -27,6 +35,6 @@ export function ButtonRow({ children, weights }: ButtonRowProps): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  column: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -33,7 +33,6 @@ export function Cloud(placement: Placement): ReactElement {
       transform={toTransform(placement)}
       d="M8 0a8 8 0 0 1 0-16h1a13 13 0 0 1 25-2a9 9 0 0 1 3 18z"
       fill={dark ? colors.outline : colors.surface}
-      opacity={dark ? 0.45 : 1}
     />
   );
 }

@@ -1,18 +1,21 @@
-import type { Resource, Step } from '@/api/generated/schema';
+import type { Step } from '@/api/generated/schema';
 
 import { compareCalendarDates, formatLongDate } from '../calendarDate';
 import { HELP_LINES } from '../helpLines';
-import { getLinkedResources } from '../planSections';
 import type { DocumentContext } from './context';
-import { renderChecklistRow, renderContact } from './fragments';
+import { listContacts, renderChecklistRow, renderContact } from './fragments';
 import { type Markup, markup } from './markup';
 
-// These limits keep the first page to one sheet.
-const MAX_PRIORITY_STEP_COUNT = 8;
-const MAX_CONTACT_COUNT = 4;
+const MIN_STEP_COUNT = 6;
+/** This many steps with two-line contacts fit on one sheet. */
+const MAX_STEP_COUNT = 9;
 
 function isPriority(step: Step): boolean {
   return step.kind === 'safety' || step.isDeadline;
+}
+
+function sortByDueDate(steps: Step[]): Step[] {
+  return [...steps].sort((left, right) => compareCalendarDates(left.dueDate, right.dueDate));
 }
 
 function renderHeader({ plan, t }: DocumentContext): Markup {
@@ -23,47 +26,38 @@ function renderHeader({ plan, t }: DocumentContext): Markup {
   ];
   return markup`<header>
     <h1>${plan.title}</h1>
-    <p class="subtitle">${details.filter(Boolean).join(' · ')}</p>
-    ${plan.summary && markup`<p class="summary">${plan.summary}</p>`}
+    <p class="subtitle">${details.map((text) => text && markup`<span>${text}</span> `)}</p>
   </header>`;
 }
 
-function renderPrioritySteps(steps: Step[], context: DocumentContext): Markup {
-  const items = steps
-    .slice(0, MAX_PRIORITY_STEP_COUNT)
-    .map(
-      (step) => markup`<li class="priority">${renderChecklistRow(step.title, step, context)}</li>`,
-    );
-  const count = steps.length - items.length;
-  return markup`<h2>${context.t('document.priorityHeading')}</h2>
-    <ul>${items}</ul>
-    ${count > 0 && markup`<p class="detail">${context.t('document.morePriorities', { count })}</p>`}`;
+function renderFirstStep(step: Step, context: DocumentContext): Markup {
+  const contacts = listContacts(step, context);
+  const contact = contacts.find(({ phone }) => phone) ?? contacts[0];
+  return markup`<li class="first-step unbroken">
+    ${renderChecklistRow(markup`<b>${step.title}</b>`, step, context)}
+    ${contact && renderContact({ ...contact, hours: null })}
+  </li>`;
 }
 
-/** Returns the first resource of each of `steps` that can be called or visited, without repeats. */
-function selectFirstContacts(steps: Step[], { plan }: DocumentContext): [Resource, Step][] {
-  const contacts = new Map<string, [Resource, Step]>();
-  for (const step of steps) {
-    const resource = getLinkedResources(plan, step).find(({ address, phone }) => address ?? phone);
-    if (resource && !contacts.has(resource.id)) contacts.set(resource.id, [resource, step]);
-  }
-  return [...contacts.values()].slice(0, MAX_CONTACT_COUNT);
-}
-
-function renderContacts(contacts: [Resource, Step][], { t }: DocumentContext): Markup {
-  const items = contacts.map(
-    ([resource, step]) => markup`<li class="unbroken">
-      ${renderContact(resource)}
-      <div class="detail">${t('document.contactPurpose', { title: step.title })}</div>
-    </li>`,
-  );
-  return markup`<h2>${t('document.contactsHeading')}</h2><ul class="columns">${items}</ul>`;
+/** Lists the open safety steps and deadlines, and the earliest other steps if those are few. */
+function renderFirstSteps(context: DocumentContext): Markup | null {
+  const { plan, t } = context;
+  const openSteps = sortByDueDate(plan.steps.filter((step) => !step.done));
+  if (openSteps.length === 0) return null;
+  const prioritySteps = openSteps.filter(isPriority);
+  const stepCount = Math.min(Math.max(prioritySteps.length, MIN_STEP_COUNT), MAX_STEP_COUNT);
+  const rankedSteps = [...prioritySteps, ...openSteps.filter((step) => !isPriority(step))];
+  const steps = sortByDueDate(rankedSteps.slice(0, stepCount));
+  const count = prioritySteps.length - stepCount;
+  return markup`<h2>${t('document.firstStepsHeading')}</h2>
+    <ul>${steps.map((step) => renderFirstStep(step, context))}</ul>
+    ${count > 0 && markup`<p class="detail">${t('document.morePriorities', { count })}</p>`}`;
 }
 
 function renderHelpLines({ t }: DocumentContext): Markup {
   const items = HELP_LINES.map(
     ({ key, phone, textNumber }) =>
-      markup`<li>${t(`help:lines.${key}.name`)}: <b>${t(`help:lines.${key}.printed`, { phone, textNumber })}</b></li>`,
+      markup`<li>${t(`help:lines.${key}.name`)}<br><b>${t(`help:lines.${key}.printed`, { phone, textNumber })}</b></li>`,
   );
   return markup`<section class="help unbroken">
     <h2>${t('help:title')}</h2>
@@ -72,17 +66,11 @@ function renderHelpLines({ t }: DocumentContext): Markup {
   </section>`;
 }
 
-/** The page that is useful without the others: urgent steps, first contacts and help lines. */
+/** The page that is useful without the others: urgent steps, their contacts and the help lines. */
 export function renderFirstPage(context: DocumentContext): Markup {
-  const { plan, t, today } = context;
-  const openSteps = plan.steps
-    .filter((step) => !step.done)
-    .sort((first, second) => compareCalendarDates(first.dueDate, second.dueDate));
-  const prioritySteps = openSteps.filter(isPriority);
-  const contacts = selectFirstContacts([...prioritySteps, ...openSteps], context);
+  const { t, today } = context;
   return markup`${renderHeader(context)}
-    ${prioritySteps.length > 0 && renderPrioritySteps(prioritySteps, context)}
-    ${contacts.length > 0 && renderContacts(contacts, context)}
+    ${renderFirstSteps(context)}
     ${renderHelpLines(context)}
     <footer>${t('document.footer', { date: formatLongDate(today) })}</footer>`;
 }

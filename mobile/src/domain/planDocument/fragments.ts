@@ -1,6 +1,7 @@
-import type { Resource } from '@/api/generated/schema';
+import type { Resource, Step } from '@/api/generated/schema';
 
 import { type CalendarDate, formatShortDate } from '../calendarDate';
+import { getLinkedResources } from '../planSections';
 import type { DocumentContext } from './context';
 import { type Markup, markup } from './markup';
 
@@ -8,6 +9,21 @@ interface ChecklistItem {
   dueDate: CalendarDate;
   done: boolean;
   isDeadline?: boolean;
+}
+
+export type Contact = Pick<Resource, 'name'> &
+  Partial<Pick<Resource, 'address' | 'phone' | 'website' | 'hours'>>;
+
+/** Returns the resources of `step`, and its fallback line if none of them has a phone. */
+export function listContacts(step: Step, { plan }: DocumentContext): Contact[] {
+  const resources = getLinkedResources(plan, step);
+  const hasPhone = resources.some((resource) => resource.phone);
+  return step.fallbackLine && !hasPhone ? [...resources, step.fallbackLine] : resources;
+}
+
+export function renderContact({ name, address, phone, website, hours }: Contact): Markup {
+  const details = [address, hours, !phone && website].map((text) => text && markup` · ${text}`);
+  return markup`<p class="contact">${name}${phone && markup` · <b class="phone">${phone}</b>`}${details}</p>`;
 }
 
 export function renderChecklistRow(
@@ -23,9 +39,9 @@ export function renderChecklistRow(
   </div>`;
 }
 
-export function renderContact({ name, address, phone, website }: Resource): Markup {
-  return markup`<b>${name}</b>
-    ${address && markup`<div>${address}</div>`}
-    ${phone && markup`<div class="phone">${phone}</div>`}
-    ${!phone && website && markup`<div>${website}</div>`}`;
+export function renderParagraphs(text: string): Markup[] {
+  return text
+    .split('\n')
+    .filter((paragraph) => paragraph.trim())
+    .map((paragraph) => markup`<p>${paragraph}</p>`);
 }

@@ -3,7 +3,7 @@ export class Markup {
   constructor(readonly source: string) {}
 }
 
-type Embeddable = Markup | readonly Markup[] | string | false | null | undefined;
+type Embeddable = Markup | readonly Embeddable[] | string | false | null | undefined;
 
 function serialize(value: Embeddable): string {
   if (!value) return '';

@@ -5,33 +5,58 @@ export interface ExportOptions {
   omittedCategories: readonly Category[];
 }
 
+/** Terms by which text under another category discloses a sensitive one. */
+const DISCLOSING_TERMS: Partial<Record<Category, RegExp>> = {
+  health:
+    /\b(health|medic|doctor|clinic|therap|counselor|prescri|hospital|disabilit|(ssi|ssdi|hiv|ptsd)\b)/i,
+  legal:
+    /\b(probation|parole|supervis|officer|court|lawyer|crim|felon|convict|expun|regist(ry|ration))/i,
+  recovery:
+    /\b(recovery|treatment|rehab\b|detox|sober|relapse|addict|methadone|suboxone|buprenorphine|sponsor|(aa|na)\b)/i,
+};
+
 /**
- * Returns a copy of `plan` without the content that `options` exclude. Free text about the whole
- * plan can mention any category, so omitting one also empties the title, the summary and the
- * descriptions to which a model may have added a sentence.
+ * Returns a copy of `plan` without the content that `options` exclude. A model's text can mention
+ * any category in any words, so omitting one also empties the title, the summary and the
+ * descriptions that a model may have extended.
  */
 export function redactPlan(plan: Plan, { includesNotes, omittedCategories }: ExportOptions): Plan {
-  const isOmitted = (category: Category): boolean => omittedCategories.includes(category);
   const hasOmissions = omittedCategories.length > 0;
+  const isOmitted = (category: Category): boolean => omittedCategories.includes(category);
+  const isDisclosing = (text: string): boolean =>
+    omittedCategories.some((category) => DISCLOSING_TERMS[category]?.test(text));
 
-  function isPrintable(resource: Resource): boolean {
-    return resource.active && !resource.categories.some(isOmitted);
+  // Whole paragraphs are removed, because the remainder of one could mislead.
+  function redactText(text: string): string {
+    return text
+      .split('\n')
+      .filter((paragraph) => !isDisclosing(paragraph))
+      .join('\n');
   }
 
   function redactStep(step: Step): Step {
     const mayHaveModelText = plan.planner === 'chat' && step.kind === 'routine';
+    const { fallbackLine } = step;
     return {
       ...step,
-      description: hasOmissions && mayHaveModelText ? '' : step.description,
-      notes: includesNotes ? step.notes : '',
+      description: hasOmissions && mayHaveModelText ? '' : redactText(step.description),
+      notes: includesNotes ? redactText(step.notes) : '',
+      tasks: step.tasks.filter((task) => !isDisclosing(task.title)),
+      fallbackLine: fallbackLine && isDisclosing(fallbackLine.name) ? null : fallbackLine,
     };
+  }
+
+  function isPrintable({ active, categories, name }: Resource): boolean {
+    return active && !categories.some(isOmitted) && !isDisclosing(name);
   }
 
   return {
     ...plan,
     title: hasOmissions ? '' : plan.title,
     summary: hasOmissions ? '' : plan.summary,
-    steps: plan.steps.filter((step) => !isOmitted(step.category)).map(redactStep),
+    steps: plan.steps
+      .filter((step) => !isOmitted(step.category) && !isDisclosing(step.title))
+      .map(redactStep),
     resources: plan.resources.filter(isPrintable),
   };
 }

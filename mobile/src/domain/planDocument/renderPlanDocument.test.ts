@@ -24,13 +24,28 @@ test('the first page has the safety steps, their contacts and the help lines', (
 
   const firstPage = getFirstPage(renderHtml({ steps: [step], resources: [clinic] }));
 
-  expect(firstPage).toMatch(/Get naloxone.*1 Clinic Rd.*919-555-0111.*911.*988.*838255/s);
+  expect(firstPage).toMatch(/Get naloxone.*919-555-0111.*1 Clinic Rd.*911.*988.*838255/s);
 });
 
 test('the first page omits a finished step', () => {
   const step = createStep({ kind: 'safety', title: 'Get naloxone', done: true });
 
   expect(getFirstPage(renderHtml({ steps: [step] }))).not.toContain('Get naloxone');
+});
+
+test('the first page counts the safety steps that do not fit', () => {
+  const steps = Array.from({ length: 11 }, () => createStep({ kind: 'safety' }));
+
+  expect(getFirstPage(renderHtml({ steps }))).toContain('2 more safety steps');
+});
+
+test('a safety step takes precedence over earlier routine steps on the first page', () => {
+  const routineSteps = Array.from({ length: 9 }, () => createStep({ dueDate: '2027-03-14' }));
+  const safetyStep = createStep({ kind: 'safety', title: 'Get naloxone', dueDate: '2027-06-01' });
+
+  const html = renderHtml({ steps: [...routineSteps, safetyStep] });
+
+  expect(getFirstPage(html)).toContain('Get naloxone');
 });
 
 test('a due date is printed without a time zone shift', () => {
@@ -118,6 +133,26 @@ describe('with a category omitted', () => {
     const steps = [createStep({ resourceIds: [resource.id] })];
 
     expect(renderHtml({ steps, resources: [resource] }, options)).not.toContain('MARKER');
+  });
+
+  test.each([
+    ['recovery', 'Take the bus to the methadone clinic'],
+    ['legal', 'Ask your officer to OK the address'],
+    ['health', 'Restart SSI'],
+  ] as const)('text that names %s is removed from other steps', (category, text) => {
+    const steps = [
+      createStep({ title: text }),
+      createStep({
+        description: `Call before noon.\n\n${text}`,
+        notes: text,
+        tasks: [createTask({ title: text })],
+      }),
+    ];
+
+    const html = renderHtml({ steps }, { includesNotes: true, omittedCategories: [category] });
+
+    expect(html).toContain('Call before noon.');
+    expect(html).not.toContain(text);
   });
 
   test('descriptions that a model may have extended are not printed', () => {

@@ -25,6 +25,7 @@ interface OptionsSheetProps {
 export function OptionsSheet({
   steps,
   options,
+  footer,
   onChange,
   ...sheetProps
 }: OptionsSheetProps): ReactElement {
@@ -40,7 +41,20 @@ export function OptionsSheet({
   }
 
   return (
-    <Sheet title={t('options.title')} {...sheetProps}>
+    <Sheet
+      title={t('options.title')}
+      footer={
+        <>
+          {options.omittedCategories.length > 0 && (
+            <Text variant="secondary" align="center">
+              {t('options.ownWordsWarning')}
+            </Text>
+          )}
+          {footer}
+        </>
+      }
+      {...sheetProps}
+    >
       <RowGroup>
         <SwitchRow
           label={t('options.notes')}
@@ -64,9 +78,6 @@ export function OptionsSheet({
           />
         ))}
       </RowGroup>
-      <Text variant="secondary" style={styles.explanation}>
-        {t('options.ownWordsWarning')}
-      </Text>
     </Sheet>
   );
 }
