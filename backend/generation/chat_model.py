@@ -16,7 +16,7 @@ from plans.models import FailureCode, Planner
 MAX_REPLY_TOKEN_COUNT = 2000
 MAX_RESPONSE_BYTE_COUNT = 1_000_000
 # A server that counts less than this share of the estimated prompt tokens has cut the prompt.
-MIN_REPORTED_PROMPT_SHARE = 0.5
+MIN_REPORTED_PROMPT_SHARE = 0.65
 # The client rejects an empty key, and reads OPENAI_API_KEY when given none.
 PLACEHOLDER_API_KEY = "unused"
 STATUS_FAILURE_CODES = {
