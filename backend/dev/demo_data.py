@@ -19,7 +19,7 @@ from assessments.services import save_draft
 from generation.catalog_model import CatalogPlanModel
 from generation.job import run_attempt
 from generation.services import start_attempt
-from plans.edits import edit_task
+from plans.edits import edit_step, edit_task
 from plans.models import Plan, PlanStatus, Task
 
 DEMO_PASSWORD = "stepwell-demo"
@@ -69,8 +69,9 @@ def _generate_plan(*, user: User, demo_plan: DemoPlan) -> Plan:
     return user.plans.get(pk=attempt.plan_id, status=PlanStatus.READY)
 
 
-def _complete_past_tasks(*, plan: Plan) -> None:
-    """Leave the latest one open, so that the overdue state can be seen."""
+def _record_progress(*, plan: Plan) -> None:
+    """Complete the first step and the past tasks, except one that shows the overdue state."""
+    edit_step(user=plan.user, step_id=plan.steps.earliest("due_date", "order").id, done=True)
     past_tasks = Task.objects.filter(step__plan=plan, due_date__lt=timezone.localdate())
     for task in past_tasks.order_by("-due_date", "-step__order", "-order")[1:]:
         edit_task(user=plan.user, task_id=task.id, done=True)
@@ -89,4 +90,4 @@ def load_demo_account(*, account: DemoAccount) -> None:
         is_veteran=account.role == Role.VETERAN,
     )
     for demo_plan in account.plans:
-        _complete_past_tasks(plan=_generate_plan(user=user, demo_plan=demo_plan))
+        _record_progress(plan=_generate_plan(user=user, demo_plan=demo_plan))

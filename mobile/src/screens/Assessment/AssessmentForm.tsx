@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollViewInstance } from 'react-native';
 
@@ -70,16 +70,19 @@ export function AssessmentForm({
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const [scrollRequest, setScrollRequest] = useState<FormState['scrollRequest']>(null);
 
-  const { section, answers, subjectLabel } = content;
+  const { answers, subjectLabel } = content;
+  const errors = findAnswerErrors(content, today);
+  // A finished draft can become invalid, as when its release date passes. It opens at that answer.
+  const blockingError = content.section === SECTION_COUNT ? errors[0] : undefined;
+  const section = blockingError?.section ?? content.section;
   const Section = SECTIONS[section - 1] ?? SubjectSection;
   const isLastSection = section === SECTION_COUNT;
-  const errors = findAnswerErrors(content, today);
   const title = t('step', { section, sectionCount: SECTION_COUNT });
   useAnnouncement(title);
 
   function changeContent(changes: Partial<DraftContent>): void {
     setScrollRequest(null);
-    onChange({ ...content, ...changes });
+    onChange({ ...content, section, ...changes });
   }
 
   function openSection(nextSection: number): void {
@@ -90,12 +93,19 @@ export function AssessmentForm({
   }
 
   function completeSection(): void {
-    const error = errors.find((candidate) => candidate.section <= section);
+    const error = errors.find((candidate) => candidate.section === section);
     if (!error) return isLastSection ? onSubmit() : openSection(section + 1);
-    if (error.section !== section) openSection(error.section);
     setAreErrorsVisible(true);
     setScrollRequest({ field: error.field });
   }
+
+  // A text field is always last in its section.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   usePreventRemove(section > 1, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) openSection(section - 1);
@@ -108,7 +118,9 @@ export function AssessmentForm({
     profile,
     pronoun: isForSomeoneElse(answers) ? 'other' : 'self',
     errorMessages: Object.fromEntries(
-      areErrorsVisible ? errors.map(({ field, code }) => [field, t(`errors.${code}`)]) : [],
+      areErrorsVisible || blockingError
+        ? errors.map(({ field, code }) => [field, t(`errors.${code}`)])
+        : [],
     ),
     scrollRequest,
     scrollToOffset: (y) => scrollRef.current?.scrollTo({ y }),

@@ -1,11 +1,13 @@
 import { installDraftServer } from '@test/fakes/draftServer';
 import { createFakeLocation, POSITIONS } from '@test/fakes/location';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
+import { createDraft } from '@test/fixtures/drafts';
 import { renderOpenDraft } from '@test/openDraft';
 import { renderSignedInApp, restartApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { MAX_OPEN_DRAFT_COUNT } from '@/domain/assessment';
 import { toCalendarDate } from '@/domain/calendarDate';
 
 async function press(role: string, name: string | RegExp) {
@@ -81,6 +83,18 @@ describe('saving', () => {
   });
 });
 
+it('refuses a new draft at the draft limit', async () => {
+  const services = createFakeServices();
+  const drafts = Array.from({ length: MAX_OPEN_DRAFT_COUNT }, () => createDraft());
+  installDraftServer(services.server, drafts);
+  await renderSignedInApp(services);
+  await screen.findByRole('button', { name: /^Continue/ });
+
+  await press('button', /^New plan/);
+
+  expect(await screen.findByText('You have 50 unfinished plans')).toBeOnTheScreen();
+});
+
 describe('navigation', () => {
   it('stays on a section whose required answer is missing', async () => {
     await renderOpenDraft(createFakeServices(), 4, { needs: [] });
@@ -90,13 +104,12 @@ describe('navigation', () => {
     expect(screen.getByText('Pick at least one.')).toBeOnTheScreen();
   });
 
-  it('returns from Submit to a release date that has since passed', async () => {
+  it('opens a finished draft at a release date that has since passed', async () => {
     const answers = { releaseStatus: 'pre_release', releaseDate: '2020-01-01' } as const;
+
     await renderOpenDraft(createFakeServices(), 6, answers);
 
-    await press('button', 'Make the plan');
-
-    expect(screen.getByText(/^That date has passed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^That date has passed/)).toBeOnTheScreen();
   });
 
   it("opens the previous section on Android's back button", async () => {

@@ -49,7 +49,6 @@ export function CountySection(): ReactElement {
   return (
     <>
       <Question variant="title" title={t(`county.title.${pronoun}`)} hint={t('county.hint')} />
-      <CountyMap county={county} />
       <Question field="county">
         <PickerRow
           label={t('common:county.label')}
@@ -97,6 +96,7 @@ export function CountySection(): ReactElement {
           {t('county.privacy')}
         </Text>
       </View>
+      <CountyMap county={county} />
       <CountyPickerSheet
         isVisible={isPickerVisible}
         value={county}
