@@ -1,7 +1,9 @@
 // Prints the polygons of the GeoJSON file in argv[2] in the format of domain/countyOutlines.ts.
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
-import polylineCodec from '@googlemaps/polyline-codec';
+// The package is a UMD bundle, whose named exports Node cannot import.
+const { encode } = createRequire(import.meta.url)('@googlemaps/polyline-codec');
 
 // Decimal places. 4 is about 10 m, finer than the source data.
 const PRECISION = 4;
@@ -20,7 +22,7 @@ function encodeOutline({ properties, geometry }) {
       east: roundDegrees(Math.max(...lngs)),
       north: roundDegrees(Math.max(...lats)),
     },
-    polyline: polylineCodec.encode(
+    polyline: encode(
       exteriorRing.map(([lng, lat]) => [lat, lng]),
       PRECISION,
     ),

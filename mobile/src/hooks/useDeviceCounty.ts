@@ -8,7 +8,9 @@ import type { Position } from '@/domain/distance';
 export const POSITION_TIMEOUT_MS = 10_000;
 
 export type DeviceCountyState =
-  | { status: 'idle' | 'locating' | 'denied' }
+  | { status: 'idle' }
+  | { status: 'locating' }
+  | { status: 'denied' }
   /** Also the state when the phone's location services are off. */
   | { status: 'timedOut' }
   | CountyLookup;

@@ -16,7 +16,12 @@ export const useStyles = createStyles(({ border, colors, radii, spacing }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   image: { position: 'absolute', width: '100%', height: '100%' },
-  badge: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.surface },
+  badge: {
+    ...border,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 }));

@@ -88,7 +88,7 @@ describe('county', () => {
 
     await pressControl('button', 'Show distances');
 
-    expect(await screen.findByText(/^We couldn’t find where you are/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^We couldn't find where you are/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Alamance' })).toBeOnTheScreen();
   });
 

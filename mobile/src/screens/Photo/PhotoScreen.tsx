@@ -73,10 +73,12 @@ export function PhotoScreen({ navigation, route }: StackScreenProps<'Photo'>): R
         )
       }
       footer={
-        <View style={styles.pager}>
-          {renderPagerButton('previous', photos[index - 1])}
-          {renderPagerButton('next', photos[index + 1])}
-        </View>
+        photos.length > 1 && (
+          <View style={styles.pager}>
+            {renderPagerButton('previous', photos[index - 1])}
+            {renderPagerButton('next', photos[index + 1])}
+          </View>
+        )
       }
     >
       <PhotoViewer key={photo.id} photo={photo} label={title} />

@@ -68,7 +68,13 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, transform]}>
-            <Image alt={label} source={{ uri }} resizeMode="contain" style={styles.fill} />
+            <Image
+              accessible
+              aria-label={label}
+              source={{ uri }}
+              resizeMode="contain"
+              style={styles.fill}
+            />
           </Animated.View>
         </View>
       </GestureDetector>
