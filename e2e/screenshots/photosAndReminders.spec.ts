@@ -1,0 +1,73 @@
+import { expect, type Locator, type Page, test } from '@playwright/test';
+
+import { createUser, generatePlan } from '../support/api';
+import { openTab, setOnline, signIn } from '../support/app';
+import { pressButton } from '../support/assessment';
+import { captureScreen } from '../support/capture';
+import { choosePhoto, drawCardImage, signInOnStep } from '../support/photos';
+
+async function captureCentered(page: Page, locator: Locator, name: string) {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, name);
+}
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+test('photos', async ({ page }) => {
+  await signInOnStep(page);
+  await captureCentered(page, getButton(page, 'Take photo'), 'photos-empty');
+
+  await choosePhoto(page, await drawCardImage(page));
+  await expect(getButton(page, 'Open photo 1')).toBeVisible();
+  await setOnline(page, false);
+  await choosePhoto(page, await drawCardImage(page, 'BUS PASS', '#566573'));
+  await captureCentered(page, page.getByText('Photo not sent yet'), 'photos-unsent');
+
+  await getButton(page, 'Open photo 1').click();
+  await captureScreen(page, 'photo');
+  await pressButton(page, 'Zoom in');
+  await pressButton(page, 'Delete photo');
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'photo-delete-offline');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Next photo');
+  await captureScreen(page, 'photo-unsent');
+});
+
+test('photos that cannot be downloaded', async ({ page }) => {
+  await page.route('**/attachments/*', (route) => route.abort());
+  const { user, attachmentsPath } = await signInOnStep(page);
+  const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await drawCardImage(page) };
+  for (let index = 0; index < 5; index += 1) {
+    await user.api.post(attachmentsPath, { multipart: { file } });
+  }
+  await setOnline(page, false);
+  await setOnline(page, true);
+
+  const thumbnail = getButton(page, 'Open photo 1, Not loaded');
+  await captureCentered(page, thumbnail, 'photos-full-not-loaded');
+  await thumbnail.click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'photo-error');
+});
+
+test('reminders', async ({ page }) => {
+  const user = await createUser();
+  await generatePlan(user);
+  await signIn(page, user);
+  await captureCentered(page, getButton(page, 'Turn on reminders'), 'reminders-offer');
+
+  page.once('dialog', (dialog) => dialog.dismiss());
+  await pressButton(page, 'Turn on reminders');
+  await captureCentered(page, getButton(page, 'Open settings'), 'reminders-offer-denied');
+
+  await openTab(page, 'Settings');
+  const reminderSwitch = page.getByRole('switch', { name: /^Reminders/ });
+  await captureCentered(page, reminderSwitch, 'reminders-settings-denied');
+  await reminderSwitch.click();
+  page.once('dialog', (dialog) => dialog.accept());
+  await reminderSwitch.click();
+  await captureCentered(page, reminderSwitch, 'reminders-settings');
+  await pressButton(page, /^Remind me at/);
+  await captureScreen(page, 'reminders-time');
+});

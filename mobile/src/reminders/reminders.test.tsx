@@ -1,0 +1,175 @@
+import { createFakeNotifications } from '@test/fakes/notifications';
+import { installPlanServer } from '@test/fakes/planServer';
+import { createErrorResponse } from '@test/fakes/server';
+import { createFakeServices } from '@test/fakeServices';
+import { createPlan, createStep, createTask } from '@test/fixtures/plans';
+import { renderApp, renderSignedInApp, restartApp } from '@test/renderApp';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { addCalendarDays, toCalendarDate } from '@/domain/calendarDate';
+import { toInstant } from '@/domain/timeOfDay';
+
+const getDate = (dayOffset) => addCalendarDays(toCalendarDate(new Date()), dayOffset);
+const getTimeMs = (dayOffset, time = '09:00') => toInstant(time, getDate(dayOffset)).getTime();
+
+async function press(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function renderWithPlan(permissionOptions = {}) {
+  const notifications = createFakeNotifications(permissionOptions);
+  const services = { ...createFakeServices(), notifications };
+  const task = createTask({ title: 'Call the parole office', dueDate: getDate(2) });
+  const step = createStep({ title: 'Report', dueDate: getDate(2), tasks: [task] });
+  const deadline = createStep({ title: 'Register', isDeadline: true, dueDate: getDate(6) });
+  installPlanServer(services.server, [createPlan({ steps: [step, deadline] })]);
+  await renderSignedInApp(services);
+  return services;
+}
+
+async function renderWithReminders() {
+  const services = await renderWithPlan();
+  await press('button', 'Turn on reminders');
+  await waitForTimes(services, [getTimeMs(2), getTimeMs(5), getTimeMs(6)]);
+  return services;
+}
+
+const waitForTimes = ({ notifications }, expectedTimes) =>
+  waitFor(() => expect(notifications.scheduled.map(({ timeMs }) => timeMs)).toEqual(expectedTimes));
+
+async function openFirstStep() {
+  await press('button', /^Open plan/);
+  await press('button', /^Open step, Report/);
+}
+
+afterEach(() => focusManager.setFocused(undefined));
+
+test('makes no offer before the first plan', async () => {
+  await renderSignedInApp(createFakeServices());
+
+  await screen.findByText(/^No plan yet/);
+
+  expect(screen.queryByText('Want a reminder?')).toBeNull();
+});
+
+test('a declined offer schedules nothing, asks no permission and stays declined', async () => {
+  const services = await renderWithPlan({ permission: 'granted' });
+
+  await press('button', 'No thanks');
+  await restartApp(services);
+
+  await screen.findByRole('button', { name: /^Open plan/ });
+  expect(screen.queryByText('Want a reminder?')).toBeNull();
+  expect(services.notifications.requestPermission).not.toHaveBeenCalled();
+  expect(services.notifications.scheduled).toEqual([]);
+});
+
+test('an accepted offer schedules text without plan content at the chosen time', async () => {
+  const { notifications } = await renderWithPlan();
+
+  await press('button', 'Remind me at, 9:00 AM');
+  await fireEvent.changeText(screen.getByLabelText('Time'), '18:30');
+  await press('button', 'Done');
+  await press('button', 'Turn on reminders');
+
+  expect(await screen.findByText('Reminders are on for 6:30 PM.')).toBeOnTheScreen();
+  expect(notifications.scheduled).toEqual([
+    { timeMs: getTimeMs(2, '18:30'), body: 'You have 1 thing to do today.' },
+    {
+      timeMs: getTimeMs(5, '18:30'),
+      body: 'You have 1 thing to do today. Something important is due tomorrow.',
+    },
+    { timeMs: getTimeMs(6, '18:30'), body: 'You have 2 things to do today.' },
+  ]);
+});
+
+test('a denied permission schedules nothing until the system settings grant it', async () => {
+  const services = await renderWithPlan({ permissionAfterRequest: 'blocked' });
+  await press('button', 'Turn on reminders');
+  await press('button', 'Open settings');
+  expect(services.links.openSettings).toHaveBeenCalled();
+  expect(services.notifications.scheduled).toEqual([]);
+
+  await act(() => focusManager.setFocused(false));
+  services.notifications.setPermission('granted');
+  await act(() => focusManager.setFocused(true));
+
+  await waitForTimes(services, [getTimeMs(2), getTimeMs(5), getTimeMs(6)]);
+});
+
+test('a task ticked offline leaves no reminder', async () => {
+  const services = await renderWithReminders();
+  await openFirstStep();
+  await act(() => services.network.setOnline(false));
+
+  await press('checkbox', /^Call the parole office/);
+
+  await waitForTimes(services, [getTimeMs(5), getTimeMs(6)]);
+});
+
+test('a moved step moves its reminder', async () => {
+  const services = await renderWithReminders();
+  await openFirstStep();
+
+  await press('button', /^Due date/);
+  await fireEvent.changeText(screen.getByLabelText('Date'), getDate(3));
+  await press('button', 'Done');
+
+  await waitForTimes(services, [getTimeMs(3), getTimeMs(5), getTimeMs(6)]);
+});
+
+test('a restart never empties the schedule', async () => {
+  const services = await renderWithReminders();
+  services.notifications.replaceAll.mockClear();
+
+  await restartApp(services);
+
+  await waitFor(() => expect(services.notifications.replaceAll).toHaveBeenCalled());
+  expect(services.notifications.replaceAll).not.toHaveBeenCalledWith([]);
+});
+
+test.each([
+  ['switch', /^Reminders/],
+  ['button', /^Sign out/],
+])('the %s %s in Settings cancels every reminder', async (role, name) => {
+  const services = await renderWithReminders();
+  await press('tab', 'Settings');
+
+  await press(role, name);
+
+  await waitForTimes(services, []);
+});
+
+test('a pending account deletion cancels every reminder', async () => {
+  const services = await renderWithReminders();
+  services.server.handle('DELETE /account', () => createErrorResponse(503, 'service_unavailable'));
+  await press('tab', 'Settings');
+
+  await press('button', 'Delete account');
+  await press('button', 'Continue');
+  await fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
+  await press('button', 'Delete forever');
+
+  await screen.findByText('Deletion pending');
+  await waitForTimes(services, []);
+});
+
+test('a press opens Today from another screen', async () => {
+  const { notifications } = await renderWithPlan();
+  await openFirstStep();
+
+  await act(() => notifications.press());
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test('a press that launches the app opens Today', async () => {
+  const services = await renderWithReminders();
+  await screen.unmount();
+
+  services.notifications.press();
+  await renderApp(services);
+
+  await waitFor(() => expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected());
+});
