@@ -30,11 +30,11 @@ test('list, search and map', async ({ page }) => {
   await captureWhenVisible(page, /^Homeless Help Line/, 'directory-search');
   await searchDirectory(page, 'zzzz');
   await captureWhenVisible(page, 'No matches', 'directory-no-matches');
-  await pressButton(page, 'Clear filters');
+  await pressButton(page, 'Clear all');
   await page.getByRole('tab', { name: 'Map' }).click();
   await captureWhenVisible(page, /no pin on the map/, 'directory-map');
   await page.getByRole('radio', { name: 'Jobs' }).click();
-  await pressButton(page, /^Wake Technical Community College$/);
+  await pressButton(page, /^NCWorks.*Wake Forest\)$/);
   await captureWhenVisible(page, 'Selected place', 'directory-map-selection');
   await pressButton(page, 'Back to all results');
   await pressButton(page, 'Show more of the list');
@@ -48,7 +48,7 @@ test('veteran filter, empty county and offline states', async ({ page }) => {
   await pressButton(page, 'Wake County, change');
   await pickCounty(page, 'Tyrrell');
   await captureWhenVisible(page, 'None listed in Tyrrell County', 'directory-empty');
-  await pressButton(page, 'Clear filters');
+  await pressButton(page, 'Clear all');
   await setOnline(page, false);
   await captureWhenVisible(page, 'Saved copy', 'directory-saved-copy');
   await pressButton(page, /^Also serves/);

@@ -5,7 +5,6 @@ import { RefreshControl, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '@/api/resources/useResourceSearch';
 import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
-import { WrapRow } from '@/components/WrapRow';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { CategoryChips, ChipScroller, CountyAndVeteranChips } from './FilterChips';
@@ -37,27 +36,33 @@ export function DirectoryList({ directory }: { directory: Directory }): ReactEle
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={(text) => onChangeFilters({ text })}
       />
-      <WrapRow>
-        <CountyAndVeteranChips directory={directory} />
-      </WrapRow>
-      <View style={styles.fullBleed}>
+      <View style={styles.chipRows}>
+        <ChipScroller>
+          <CountyAndVeteranChips directory={directory} />
+        </ChipScroller>
         <ChipScroller>
           <CategoryChips directory={directory} />
         </ChipScroller>
       </View>
       <Notices directory={directory} />
       {!!query.results?.primary.length && (
-        <WrapRow style={styles.countRow}>
-          <ResultCount directory={directory} variant="label" color="onSurfaceVariant" />
+        <View style={styles.countRow}>
+          <ResultCount
+            directory={directory}
+            variant="label"
+            color="onSurfaceVariant"
+            style={styles.fill}
+          />
           {!selection.position && selection.location.status === 'idle' && (
             <Button
               isCompact
               variant="text"
               label={t('location.showDistances')}
               onPress={selection.locate}
+              style={styles.distanceButton}
             />
           )}
-        </WrapRow>
+        </View>
       )}
     </>
   );

@@ -148,7 +148,12 @@ export function DirectoryMap({ directory, onShowList }: DirectoryMapProps): Reac
             ))}
           </ScrollView>
         ) : (
-          <ResultList directory={directory} header={<Notices directory={directory} />} />
+          // The key returns the list to its top when the results change.
+          <ResultList
+            key={JSON.stringify([county, filters])}
+            directory={directory}
+            header={<Notices directory={directory} />}
+          />
         )}
       </DraggableSheet>
     </View>

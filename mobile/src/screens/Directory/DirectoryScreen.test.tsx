@@ -120,7 +120,7 @@ describe('results', () => {
     await openDirectory(createServices({ isVeteran: true }));
     await screen.findByText('1 place in Wake County');
 
-    await pressControl('button', 'Show everything');
+    await pressControl('button', 'Show all');
 
     expect(screen.getByText('3 places in Wake County')).toBeOnTheScreen();
   });

@@ -72,6 +72,7 @@ export function DraggableSheet({
               icon={isExpanded ? 'chevron-down' : 'chevron-up'}
               label={t(isExpanded ? 'map.collapse' : 'map.expand')}
               onPress={() => onChangeStop(isExpanded ? 0 : stopIndex + 1)}
+              style={styles.sheetToggle}
             />
           </View>
         </View>

@@ -28,7 +28,7 @@ export function Notices({ directory }: { directory: Directory }): ReactElement {
           icon="shield-star-outline"
           message={t('filters.veteranOnly')}
           action={{
-            label: t('filters.showEverything'),
+            label: t('filters.showAll'),
             onPress: () => onChangeFilters({ isVeteranOnly: false }),
           }}
         />
