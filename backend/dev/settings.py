@@ -8,6 +8,10 @@ from config.settings.base import INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK  # n
 INSTALLED_APPS += ["corsheaders", "dev"]
 MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
 
+# Serves the staff admin's styles and scripts.
+MIDDLEWARE.insert(1, "whitenoise.middleware.WhiteNoiseMiddleware")
+WHITENOISE_USE_FINDERS = True
+
 # The browser preview is served from another port.
 CORS_ALLOW_ALL_ORIGINS = True
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "if-none-match"]
