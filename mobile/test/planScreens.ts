@@ -31,9 +31,9 @@ export async function renderHome(plans: Plan[], profile: Partial<Profile> = {}) 
 
 /** Reports a move to the background and back, upon which the app refetches. */
 export async function returnToForeground() {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.filter(([type]) => type === 'change');
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const isSubscribed = (index: number) => results[index]?.value.remove.mock.calls.length === 0;
+  const listeners = calls.filter(([type], index) => type === 'change' && isSubscribed(index));
   for (const state of ['background', 'active'] as const) {
     await act(() => listeners.forEach(([, listener]) => listener(state)));
   }
