@@ -46,6 +46,9 @@ test('sections', async ({ page }) => {
   await pressButton(page, 'Next');
   await pressButton(page, 'Use my location');
   await captureAfterText(page, 'North Carolina only', 'assessment-3-outside');
+  await page.context().setGeolocation({ latitude: 35.9, longitude: -78.8, accuracy: 3000 });
+  await pressButton(page, 'Use my location');
+  await captureAfterText(page, 'near a county line', 'assessment-3-uncertain');
   await chooseCounty(page, 'Wake');
   await captureScreen(page, 'assessment-3');
   await pressButton(page, 'Next');
