@@ -13,7 +13,11 @@ MODELS_WITHOUT_USER_DATA = {
     "auth.Group_permissions",
     "auth.Permission",
     "contenttypes.ContentType",
+    "directory.ProblemReport",
     "directory.Resource",
+    "directory.ReviewQueueItem",
+    "directory.SearchWord",
+    "directory.Source",
     "sessions.Session",
 }
 

@@ -1,6 +1,5 @@
 """Kills the worker, Redis or PostgreSQL in the middle of a generation or a series of edits."""
 
-import itertools
 import threading
 from concurrent.futures import ThreadPoolExecutor
 
@@ -112,8 +111,8 @@ def test_no_acknowledged_edit_is_lost(deployment, session, name, expected_status
     is_finished = threading.Event()
 
     def send_edits():
-        for index in itertools.takewhile(lambda _: not is_finished.is_set(), itertools.count()):
-            statuses.append(session.edit(step_path, notes=str(index)).status_code)
+        while not is_finished.is_set() and 503 not in statuses:
+            statuses.append(session.edit(step_path, notes=str(len(statuses))).status_code)
 
     with ThreadPoolExecutor() as executor:
         sender = executor.submit(send_edits)
