@@ -4,9 +4,11 @@ import { createErrorResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
 import { createResource } from '@test/fixtures/resources';
 import { restartApp } from '@test/renderApp';
+import { getAccount, restartSession } from '@test/session';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Profile } from '@/api/generated/schema';
+import { listSavedCounties } from '@/api/resources/useCountyResources';
 
 const NC_ONLY_MESSAGE = 'Resources are available for North Carolina only';
 
@@ -193,6 +195,27 @@ describe('search and offline use', () => {
 
     expect(screen.getByText('Saved copy')).toBeOnTheScreen();
     expect(screen.getByText('1 match')).toBeOnTheScreen();
+  });
+
+  test('only the five newest counties stay saved', async () => {
+    const services = createServices();
+    await openDirectory(services);
+    await screen.findByText('Oak Clinic');
+
+    for (const county of ['Alamance', 'Alexander', 'Alleghany', 'Anson', 'Ashe']) {
+      await pressControl('button', /County, change$/);
+      await pressControl('radio', county);
+      await screen.findByText(`None listed in ${county} County`);
+    }
+
+    const { queryClient } = getAccount(await restartSession(services));
+    expect(listSavedCounties(queryClient)).toEqual([
+      'Ashe',
+      'Anson',
+      'Alleghany',
+      'Alexander',
+      'Alamance',
+    ]);
   });
 
   test('offline, an unsaved county offers the saved ones', async () => {

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useIsOnline } from '@/api/connectivity';
 import type { County, Resource } from '@/api/generated/schema';
 import { useCountyResources } from '@/api/resources/useCountyResources';
@@ -35,7 +37,8 @@ export function useDirectoryResults(
   position: Coordinates | null,
 ): DirectoryQuery {
   const isOnline = useIsOnline();
-  const text = filters.text.trim();
+  // Deferred, so that rendering the results does not delay the next keystroke.
+  const text = useDeferredValue(filters.text.trim());
   const isSearch = text !== '';
   const isTyping = useDebouncedValue(text, SEARCH_DELAY_MS) !== text;
   const list = useCountyResources(county);

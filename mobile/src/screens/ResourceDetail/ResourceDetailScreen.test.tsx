@@ -4,6 +4,7 @@ import { createErrorResponse, FakeResponse } from '@test/fakes/server';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { createResource } from '@test/fixtures/resources';
+import { renderSignedInApp } from '@test/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -108,6 +109,20 @@ test('offline, the detail opens from the saved list', async () => {
   await pressControl('button', /^Oak Shelter/);
 
   expect(screen.getByText('Adults')).toBeOnTheScreen();
+});
+
+test('offline, the detail opens from a saved plan and marks an inactive resource', async () => {
+  const services = createFakeServices();
+  installPlan(services, [createResource({ name: 'Elm House', active: false })]);
+  await renderSignedInApp(services);
+  await pressControl('button', /^Open plan/);
+  await pressControl('button', /^Open step, Find a bed/);
+  await act(() => services.network.setOnline(false));
+
+  await pressControl('button', /^Elm House.*No longer available/);
+
+  expect(screen.getByRole('heading', { name: 'Elm House' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Find other help' })).toBeOnTheScreen();
 });
 
 test('Add to plan appends the resource to the chosen step', async () => {
