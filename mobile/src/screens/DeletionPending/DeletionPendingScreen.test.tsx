@@ -1,5 +1,5 @@
 import { createErrorResponse } from '@test/fakes/server';
-import { createFakeServices, type FakeServices } from '@test/fakeServices';
+import type { FakeServices } from '@test/fakeServices';
 import { restartApp } from '@test/renderApp';
 import { openSettings, press } from '@test/settings';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
