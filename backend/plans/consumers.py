@@ -24,7 +24,7 @@ class AuthenticationMessage(BaseModel):
 
 
 class EventConsumer(AsyncJsonWebsocketConsumer):
-    token_key: str | None = None
+    token_key = ""
 
     async def __call__(self, *args: Any, **kwargs: Any) -> None:
         self.timer = asyncio.create_task(self._close_after_timeout())
@@ -43,16 +43,18 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
             # Sent through the layer, so that a heartbeat proves that events can arrive.
             await self.channel_layer.send(self.channel_name, {"type": "send.heartbeat"})
 
-    async def _stop(self, close_code: int) -> None:
+    async def _stop_consumer(self, close_code: int) -> None:
         """Close the socket, leave its groups and raise StopConsumer."""
         await self.close(close_code)
-        await self.websocket_disconnect({"code": close_code})
+        await self.websocket_disconnect(
+            {"type": "websocket.disconnect", "code": close_code, "reason": None}
+        )
 
     async def _renew_membership(self) -> None:
         """Join the user's group, which Redis forgets in time. Stop if the token is invalid."""
         token = await database_sync_to_async(authenticate_token)(key=self.token_key)
         if token is None:
-            await self._stop(CLOSE_CODE_UNAUTHORIZED)
+            await self._stop_consumer(CLOSE_CODE_UNAUTHORIZED)
             return
         self.groups = [get_group_name(user_id=token.user_id)]
         await self.channel_layer.group_add(self.groups[0], self.channel_name)
@@ -60,12 +62,12 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
     ) -> None:
-        if self.token_key is not None:
-            await self._stop(CLOSE_CODE_INVALID_MESSAGE)
+        if self.token_key:
+            await self._stop_consumer(CLOSE_CODE_INVALID_MESSAGE)
         try:
             self.token_key = AuthenticationMessage.model_validate_json(text_data or "").token
         except ValidationError:
-            await self._stop(CLOSE_CODE_INVALID_MESSAGE)
+            await self._stop_consumer(CLOSE_CODE_INVALID_MESSAGE)
         self.timer.cancel()
         await self._renew_membership()
         await self.send_json({"type": "ready"})

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels.layers import channel_layers
 from django.db import transaction
 from redis.exceptions import RedisError
 
@@ -21,7 +21,7 @@ def get_group_name(*, user_id: UUID) -> str:
 
 def _publish_on_commit(*, user_id: UUID, message: dict[str, str | dict[str, str]]) -> None:
     def send_message() -> None:
-        group_send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
+        group_send = async_to_sync(channel_layers["default"].group_send)
         try:
             group_send(get_group_name(user_id=user_id), message)
         except RedisError as error:

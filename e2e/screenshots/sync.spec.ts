@@ -14,7 +14,7 @@ async function openHome(page: Page) {
   return { user, plan };
 }
 
-async function capture(page: Page, text: string, name: string) {
+async function captureState(page: Page, text: string, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, name);
 }
@@ -26,11 +26,11 @@ test('edits waiting', async ({ page }) => {
   await openTab(page, 'Today');
   await page.route(`${API_URL}/tasks/*`, (route) => route.abort());
   await tickTask(page);
-  await capture(page, 'waiting to send', 'sync-retrying');
+  await captureState(page, 'waiting to send', 'sync-retrying');
 
   await setOnline(page, false);
   await tickTask(page);
-  await capture(page, 'Offline. 2 changes', 'sync-offline');
+  await captureState(page, 'Offline. 2 changes', 'sync-offline');
 
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -38,7 +38,7 @@ test('edits waiting', async ({ page }) => {
     };
   });
   await tickTask(page);
-  await capture(page, "can't save changes", 'sync-storage-error');
+  await captureState(page, "can't save changes", 'sync-storage-error');
 });
 
 test('refused notes', async ({ page }) => {
@@ -52,5 +52,5 @@ test('refused notes', async ({ page }) => {
 
   await setOnline(page, true);
 
-  await capture(page, 'Copy notes', 'sync-refused-notes');
+  await captureState(page, 'Copy notes', 'sync-refused-notes');
 });

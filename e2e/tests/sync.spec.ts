@@ -34,12 +34,12 @@ test('a task ticked offline is saved locally and reaches the server on reconnect
   await getCheckbox(page, title).click();
   await expect(getCheckbox(page, title)).toBeChecked();
   await page.reload();
-  await expect(page.getByText('1 change is saved and waiting')).toBeVisible();
+  await expect(page.getByText('1 change waiting')).toBeVisible();
   expect(await isDoneOnServer()).toBe(false);
   await setOnline(page, true);
 
   await expect.poll(isDoneOnServer).toBe(true);
-  await expect(page.getByText('saved and waiting')).toHaveCount(0);
+  await expect(page.getByText('change waiting')).toHaveCount(0);
 });
 
 test('a cold start offline opens a plan, step and resource never opened before', async ({

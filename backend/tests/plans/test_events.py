@@ -47,7 +47,7 @@ async def open_authenticated_socket(user):
 
 async def test_a_socket_idle_for_15_seconds_receives_ids_and_status_only(client, user, plan, step):
     async with open_authenticated_socket(user) as communicator:
-        # Longer than redis-py's default socket timeout, which once closed idle consumers.
+        # Longer than redis-py's default socket timeout, which would close an idle consumer.
         await asyncio.sleep(15)
 
         await run_sync(client.patch, f"/steps/{step.id}", {"notes": "private"})

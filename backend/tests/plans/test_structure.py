@@ -113,7 +113,7 @@ def test_deleting_the_active_plan_clears_the_choice_and_refunds_no_quota(client,
     assert (profile["activePlanId"], profile["plansThisMonth"]) == (None, 1)
 
 
-def reschedule(client, plan, day_offset):
+def post_reschedule(client, plan, day_offset):
     return client.post(f"/plans/{plan.id}/reschedule", {"releaseDate": get_date(day_offset)})
 
 
@@ -121,7 +121,7 @@ def test_rescheduling_moves_a_catalog_step_and_uses_no_quota(client, plan):
     catalog_entry = {"key": "test-step", "prerequisiteKeys": []}
     StepFactory(plan=plan, anchor="release", day_offset=2, catalog_entry=catalog_entry)
 
-    body = reschedule(client, plan, 30).json()
+    body = post_reschedule(client, plan, 30).json()
 
     assert (body["releaseDate"], body["steps"][0]["dueDate"]) == (get_date(30), get_date(32))
     assert client.get("/profile").json()["plansThisMonth"] == 0
@@ -130,10 +130,10 @@ def test_rescheduling_moves_a_catalog_step_and_uses_no_quota(client, plan):
 def test_rescheduling_keeps_the_date_of_an_own_step_and_updates_its_phase(client, plan):
     add_step(client, plan, dueDate=get_date(10))
 
-    [step] = reschedule(client, plan, 30).json()["steps"]
+    [step] = post_reschedule(client, plan, 30).json()["steps"]
 
     assert (step["dueDate"], step["phase"], step["isBeforeRelease"]) == (get_date(10), "h72", True)
 
 
 def test_a_release_date_more_than_five_years_ahead_is_refused(client, plan):
-    assert reschedule(client, plan, 5 * 366).json()["fields"].keys() == {"releaseDate"}
+    assert post_reschedule(client, plan, 5 * 366).json()["fields"].keys() == {"releaseDate"}

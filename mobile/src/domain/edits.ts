@@ -43,7 +43,7 @@ export function isTextEdit(edit: Edit): boolean {
   return edit.type === 'draftSave' || (edit.type === 'step' && 'notes' in edit.changes);
 }
 
-// An edit of these fields changes other rows too, so a later edit cannot stand in for it.
+// An edit of these fields changes other rows too, so a later edit cannot supersede it.
 const CASCADING_FIELDS = ['done', 'dueDate'];
 
 function getTargetId(edit: Edit): string {

@@ -46,19 +46,22 @@ export function RefusalNotice(): ReactNode {
   const { t } = useTranslation('sync');
   const { queue } = useSync();
   const refusedEdits = useQueueState((state) => state.refusedEdits);
-  if (refusedEdits.length === 0) return null;
+  const [hiddenEdits, setHiddenEdits] = useState<readonly StoredEdit[]>([]);
+  if (refusedEdits.length === 0 || refusedEdits === hiddenEdits) return null;
 
   const reasons = [...new Set(refusedEdits.map(getReason))];
   const noteEdits = refusedEdits.flatMap((edit) =>
     edit.type === 'step' && edit.changes.notes ? [{ id: edit.id, notes: edit.changes.notes }] : [],
   );
-  const dismiss = () => queue.dismissRefusals();
+  const dismissNotice = () => queue.dismissRefusals();
+  // A stray tap outside the sheet must not discard notes, so they return on the next launch.
+  const closeNotice = noteEdits.length > 0 ? () => setHiddenEdits(refusedEdits) : dismissNotice;
   return (
     <Sheet
       isVisible
       title={t('refusal.title', { count: refusedEdits.length })}
-      onClose={dismiss}
-      footer={<Button label={t('refusal.dismiss')} onPress={dismiss} />}
+      onClose={closeNotice}
+      footer={<Button label={t('refusal.dismiss')} onPress={dismissNotice} />}
     >
       {reasons.map((reason) => (
         <Text key={reason}>{t(`refusal.reasons.${reason}`)}</Text>

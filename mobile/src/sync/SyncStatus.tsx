@@ -6,12 +6,10 @@ import { useIsOnline } from '@/api/connectivity';
 import { Banner } from '@/components/Banner';
 
 import { useQueueState } from './useQueueState';
-import { useSync } from './useSync';
 
 /** Renders nothing while edits are being sent normally, so that a tick does not shift the page. */
 export function SyncStatus({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation('sync');
-  const { queue } = useSync();
   const isOnline = useIsOnline();
   const hasStorageError = useQueueState((state) => state.hasStorageError);
   const count = useQueueState(({ edits, isRetrying }) =>
@@ -30,15 +28,15 @@ export function SyncStatus({ style }: { style?: StyleProp<ViewStyle> }): ReactNo
   }
   if (!isOnline) {
     const message = count > 0 ? t('offlineWaiting', { count }) : t('offline');
-    return <Banner style={style} icon="cloud-off-outline" message={message} />;
+    return <Banner style={style} tone="warning" icon="cloud-off-outline" message={message} />;
   }
   if (count === 0) return null;
   return (
     <Banner
       style={style}
+      tone="warning"
       icon="cloud-sync-outline"
       message={t('waiting', { count })}
-      action={{ label: t('sendNow'), onPress: () => queue.sendNow() }}
     />
   );
 }

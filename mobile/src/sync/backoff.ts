@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 60_000;
 
-/** Doubles with each failure. The random part keeps phones from retrying in step after an outage. */
+/** Doubles with each failure. Jitter spreads the retries of many phones after an outage. */
 export function getRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);

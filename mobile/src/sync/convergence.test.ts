@@ -48,19 +48,25 @@ function seedRandom(seed: number) {
   });
 }
 
-const pick = <Item>(items: readonly Item[]) => items[Math.floor(Math.random() * items.length)]!;
+const pickRandom = <Item>(items: readonly Item[]) =>
+  items[Math.floor(Math.random() * items.length)]!;
 
 function createRandomEdit(deviceIndex: number): Edit {
-  const step = plan.steps[pick([deviceIndex, SHARED_STEP_INDEX, SHARED_STEP_INDEX])]!;
+  const step = plan.steps[pickRandom([deviceIndex, SHARED_STEP_INDEX, SHARED_STEP_INDEX])]!;
   const [planId, stepId, text] = [plan.id, step.id, String(Math.random())];
-  const done = pick([true, true, false]);
-  const tick: Edit = { type: 'task', planId, taskId: pick(step.tasks).id, changes: { done } };
-  return pick<Edit>([
+  const done = pickRandom([true, true, false]);
+  const tick: Edit = { type: 'task', planId, taskId: pickRandom(step.tasks).id, changes: { done } };
+  return pickRandom<Edit>([
     tick,
     tick,
     { type: 'step', planId, stepId, changes: { done } },
     { type: 'step', planId, stepId, changes: { notes: text } },
-    { type: 'step', planId, stepId, changes: { dueDate: pick(['2027-03-01', '2027-04-15']) } },
+    {
+      type: 'step',
+      planId,
+      stepId,
+      changes: { dueDate: pickRandom(['2027-03-01', '2027-04-15']) },
+    },
     { type: 'plan', planId, changes: { title: text } },
   ]);
 }
@@ -77,11 +83,11 @@ async function createSimulation() {
   const devices: Device[] = [];
   for (const index of [0, 1]) {
     const device = await createSimulatedDevice({ ...database, editRow }, () => serverTimeMs);
-    devices.push({ ...device, index, clockErrorMs: pick(CLOCK_ERRORS_MS), edits: [] });
+    devices.push({ ...device, index, clockErrorMs: pickRandom(CLOCK_ERRORS_MS), edits: [] });
   }
 
   /** Runs `action` under the device's own clock, and lets what it started finish. */
-  async function act(device: Device, action: () => unknown) {
+  async function runAction(device: Device, action: () => unknown) {
     serverTimeMs += 100 + Math.floor(Math.random() * 5000);
     jest.setSystemTime(serverTimeMs + device.clockErrorMs);
     await action();
@@ -89,11 +95,12 @@ async function createSimulation() {
   }
 
   /** Restores the network, and runs until every request is answered. */
-  async function synchronize(device: Device) {
-    while (!device.isSocketOpen()) await act(device, () => jest.advanceTimersByTimeAsync(1000));
-    await act(device, () => device.receiveEvent({ type: 'ready' }));
+  async function synchronizeDevice(device: Device) {
+    while (!device.isSocketOpen())
+      await runAction(device, () => jest.advanceTimersByTimeAsync(1000));
+    await runAction(device, () => device.receiveEvent({ type: 'ready' }));
     for (const exchange of device.exchanges) {
-      await act(device, () => [exchange.deliverRequest(), exchange.deliverResponse()]);
+      await runAction(device, () => [exchange.deliverRequest(), exchange.deliverResponse()]);
     }
   }
 
@@ -104,12 +111,12 @@ async function createSimulation() {
     return deliveryTimeMs && Math.min(edit.editedAtMs, deliveryTimeMs);
   }
 
-  return { database, devices, act, synchronize, getAppliedTimeMs };
+  return { database, devices, runAction, synchronizeDevice, getAppliedTimeMs };
 }
 
 function listActions(device: Device, pastDeliveries: (() => void)[]) {
-  const exchange = device.exchanges.size > 0 ? pick([...device.exchanges]) : undefined;
-  const edit = () => {
+  const exchange = device.exchanges.size > 0 ? pickRandom([...device.exchanges]) : undefined;
+  const enqueueEdit = () => {
     device.getQueue().enqueue(createRandomEdit(device.index));
     device.edits.push(device.getQueue().getState().edits.at(-1) as PlanEdit);
   };
@@ -119,22 +126,22 @@ function listActions(device: Device, pastDeliveries: (() => void)[]) {
   };
   const completeExchange = () => [deliverRequest(), exchange?.deliverResponse()];
   const crashDuringResponse = async () => {
-    device.limitWrites(pick([0, 1, 2, 3]));
+    device.limitWrites(pickRandom([0, 1, 2, 3]));
     completeExchange();
     await jest.advanceTimersByTimeAsync(0);
     device.kill();
     await device.launch();
   };
   return [
-    ...Array(4).fill(edit),
+    ...Array(4).fill(enqueueEdit),
     ...Array(5).fill(completeExchange),
     deliverRequest,
     () => exchange?.deliverResponse(),
     () => device.exchanges.forEach(({ fail }) => fail()),
-    () => pick(pastDeliveries)?.(),
+    () => pickRandom(pastDeliveries)?.(),
     () => device.receiveEvent({ type: 'planChanged', planId: plan.id }),
     () => jest.advanceTimersByTimeAsync(2000),
-    () => (device.clockErrorMs = pick(CLOCK_ERRORS_MS)),
+    () => (device.clockErrorMs = pickRandom(CLOCK_ERRORS_MS)),
     crashDuringResponse,
   ];
 }
@@ -147,19 +154,20 @@ afterEach(() => {
 
 test.each(SEEDS)('two devices converge and lose no edit (seed %i)', async (seed) => {
   seedRandom(seed);
-  const { database, devices, act, synchronize, getAppliedTimeMs } = await createSimulation();
+  const { database, devices, runAction, synchronizeDevice, getAppliedTimeMs } =
+    await createSimulation();
   const pastDeliveries: (() => void)[] = [];
-  for (const device of devices) await synchronize(device);
+  for (const device of devices) await synchronizeDevice(device);
 
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex++) {
-    const device = pick(devices);
-    await act(device, pick(listActions(device, pastDeliveries)));
+    const device = pickRandom(devices);
+    await runAction(device, pickRandom(listActions(device, pastDeliveries)));
     // At no moment does a device show its own step without one of its edits.
     const expectedStep = applyPlanEdits(plan, device.edits).steps[device.index];
     const step = device.getPlan(plan.id).steps[device.index];
     expect({ ...step, doneAt: null }).toEqual({ ...expectedStep, doneAt: null });
   }
-  for (const device of [...devices, ...devices]) await synchronize(device);
+  for (const device of [...devices, ...devices]) await synchronizeDevice(device);
 
   const appliedEdits = devices.flatMap((device) => {
     expect(device.getQueue().getState()).toMatchObject({ edits: [], refusedEdits: [] });

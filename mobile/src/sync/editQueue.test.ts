@@ -18,13 +18,13 @@ const plan = createPlan({ steps: [step] });
 const planId = plan.id;
 const DAY_MS = 86_400_000;
 
-const tick = (index: number, done = true): Edit => ({
+const createTick = (index: number, done = true): Edit => ({
   type: 'task',
   planId,
   taskId: tasks[index]!.id,
   changes: { done },
 });
-const writeNotes = (notes: string): Edit => ({
+const createNotesEdit = (notes: string): Edit => ({
   type: 'step',
   planId,
   stepId: step.id,
@@ -36,7 +36,7 @@ test('edits are sent in order, one at a time', async () => {
   const { queue, server, delayNextResponse } = await startSync([plan]);
   const deliverResponse = delayNextResponse('PATCH /tasks/:id');
 
-  [2, 0, 1].forEach((index) => queue.enqueue(tick(index)));
+  [2, 0, 1].forEach((index) => queue.enqueue(createTick(index)));
   await advanceTime(5000);
   expect(server.getRequests('PATCH')).toHaveLength(1);
   await deliverResponse();
@@ -48,7 +48,7 @@ test('edits are sent in order, one at a time', async () => {
 test('an edit survives a kill during its replay, and two online events replay it once', async () => {
   const phone = await startSync([plan]);
   phone.server.handle('PATCH /tasks/:id', () => new Promise(() => {}));
-  phone.queue.enqueue(tick(0));
+  phone.queue.enqueue(createTick(0));
   await advanceTime();
   const deliverResponse = phone.delayNextResponse('PATCH /tasks/:id');
 
@@ -68,7 +68,7 @@ test.each([
 ])('after %s every edit stays queued and is sent later', async (_name, handler) => {
   const { queue, server, planServer } = await startSync([plan]);
   server.handle('PATCH /tasks/:id', handler);
-  [0, 1, 2].forEach((index) => queue.enqueue(tick(index)));
+  [0, 1, 2].forEach((index) => queue.enqueue(createTick(index)));
   await advanceTime();
   expect(queue.getState().edits).toHaveLength(3);
 
@@ -81,7 +81,7 @@ test.each([
 test('retries back off to one or two a minute and never give up', async () => {
   const { queue, server } = await startSync([plan]);
   server.handle('PATCH /tasks/:id', () => createErrorResponse(500, 'server_error'));
-  queue.enqueue(tick(0));
+  queue.enqueue(createTick(0));
   await advanceTime(600_000);
   server.requests.length = 0;
 
@@ -95,7 +95,7 @@ describe('after a 401', () => {
   async function expireSessionWithEdits() {
     const phone = await startSync([plan]);
     phone.server.handle('PATCH /tasks/:id', () => createErrorResponse(401, 'not_authenticated'));
-    [0, 1, 2].forEach((index) => phone.queue.enqueue(tick(index)));
+    [0, 1, 2].forEach((index) => phone.queue.enqueue(createTick(index)));
     await advanceTime();
     phone.server.handle('PATCH /tasks/:id', phone.planServer.handlers['PATCH /tasks/:id']);
     return phone;
@@ -123,7 +123,7 @@ describe('after a 401', () => {
 test('a refused edit is dropped, kept for its notice across a restart, and blocks nothing', async () => {
   const phone = await startSync([plan]);
   phone.server.handle('PATCH /steps/:id', () => createErrorResponse(404, 'not_found'));
-  [writeNotes('Bring my card'), tick(0)].forEach((edit) => phone.queue.enqueue(edit));
+  [createNotesEdit('Bring my card'), createTick(0)].forEach((edit) => phone.queue.enqueue(edit));
   await advanceTime();
 
   await phone.restart();
@@ -140,10 +140,10 @@ describe('typing', () => {
     const { queue, server } = await startSync([plan]);
 
     for (const notes of ['B', 'Bu', 'Bus']) {
-      queue.enqueue(writeNotes(notes));
-      await advanceTime(200);
+      queue.enqueue(createNotesEdit(notes));
+      await advanceTime(TYPING_DELAY_MS - 100);
     }
-    await advanceTime(TYPING_DELAY_MS);
+    await advanceTime(100);
 
     expect(server.getRequests('PATCH').map(({ body }) => body.notes)).toEqual(['Bus']);
   });
@@ -151,7 +151,7 @@ describe('typing', () => {
   test('is on the phone before the pause ends', async () => {
     const phone = await startSync([plan]);
     phone.services.network.setOnline(false);
-    phone.queue.enqueue(writeNotes('Bus'));
+    phone.queue.enqueue(createNotesEdit('Bus'));
     await advanceTime();
 
     await phone.restart();
@@ -161,7 +161,7 @@ describe('typing', () => {
 
   test('is sent when the app moves to the background', async () => {
     const { queue, planServer } = await startSync([plan]);
-    queue.enqueue(writeNotes('Bus'));
+    queue.enqueue(createNotesEdit('Bus'));
 
     focusManager.setFocused(false);
     await advanceTime();
@@ -176,7 +176,7 @@ test('a fetch that was answered before an edit does not undo it', async () => {
   phone.planServer.plans[0]!.title = 'Changed elsewhere';
   const deliverStaleResponse = phone.delayNextResponse('GET /plans/:id');
   await phone.receiveEvent({ type: 'planChanged', planId });
-  phone.queue.enqueue(tick(0));
+  phone.queue.enqueue(createTick(0));
   await advanceTime();
 
   await deliverStaleResponse();
@@ -195,16 +195,29 @@ describe('when storage is full', () => {
     const { queue, services } = await startWithFullStorage();
     services.network.setOnline(false);
 
-    queue.enqueue(tick(0));
+    queue.enqueue(createTick(0));
     await advanceTime();
 
     expect(queue.getState().hasStorageError).toBe(true);
   });
 
+  test('the edit is stored once storage accepts writes again', async () => {
+    const phone = await startWithFullStorage();
+    phone.services.network.setOnline(false);
+    phone.queue.enqueue(createTick(0));
+    await advanceTime();
+
+    jest.mocked(phone.services.keyValueStore.setItem).mockRestore();
+    await advanceTime(1000);
+    await phone.restart();
+
+    expect(getTicks(phone.getPlan(planId))).toEqual([true, false, false]);
+  });
+
   test('edits still reach the server, which clears the error', async () => {
     const { queue, planServer } = await startWithFullStorage();
 
-    [0, 1].forEach((index) => queue.enqueue(tick(index)));
+    [0, 1].forEach((index) => queue.enqueue(createTick(index)));
     await advanceTime();
 
     expect(getTicks(planServer.plans[0])).toEqual([true, true, false]);
@@ -215,7 +228,7 @@ describe('when storage is full', () => {
 test('an acknowledged edit stays stored if the saved copy could not be written', async () => {
   const phone = await startSync([plan]);
   const deliverResponse = phone.delayNextResponse('PATCH /tasks/:id');
-  phone.queue.enqueue(tick(0));
+  phone.queue.enqueue(createTick(0));
   await advanceTime();
   const setItem = jest.spyOn(phone.services.keyValueStore, 'setItem');
   setItem.mockRejectedValue(new Error('SQLITE_FULL'));
@@ -237,7 +250,7 @@ describe('editedAt', () => {
       account.clock.synchronize(serverTimeMs);
       await advanceTime(5000);
 
-      queue.enqueue(tick(0));
+      queue.enqueue(createTick(0));
 
       expect(queue.getState().edits[0]!.editedAtMs).toBe(serverTimeMs + 5000);
     },
@@ -251,7 +264,7 @@ describe('editedAt', () => {
     jest.setSystemTime(0);
     await phone.restart();
 
-    phone.queue.enqueue(tick(0));
+    phone.queue.enqueue(createTick(0));
 
     expect(phone.queue.getState().edits[0]!.editedAtMs).toBeGreaterThan(serverTimeMs);
   });

@@ -28,6 +28,10 @@ interface QueueOptions {
 
 export const TYPING_DELAY_MS = 700;
 
+function appendEdit(edits: readonly StoredEdit[], edit: StoredEdit): StoredEdit[] {
+  return [...edits.filter((earlierEdit) => !isSupersededBy(earlierEdit, edit)), edit];
+}
+
 /** Sends one account's edits in order, one at a time, and keeps each until it is answered. */
 export class EditQueue {
   private state: QueueState;
@@ -69,10 +73,7 @@ export class EditQueue {
     const { edits } = this.state;
     const editedAtMs = Math.max(this.options.getTimeMs(), (edits.at(-1)?.editedAtMs ?? 0) + 1);
     this.setEdits({
-      edits: [
-        ...edits.filter((earlierEdit) => !isSupersededBy(earlierEdit, edit)),
-        { ...edit, id: this.options.createId(), editedAtMs },
-      ],
+      edits: appendEdit(edits, { ...edit, id: this.options.createId(), editedAtMs }),
     });
     if (this.state.isRetrying) return;
     if (!isTextEdit(edit)) this.sendNow();
@@ -83,7 +84,8 @@ export class EditQueue {
   /** Sends without waiting for the backoff. Rejects with the error that left edits queued. */
   async flush(): Promise<void> {
     this.clearTimer();
-    this.activeDrain ??= this.drain();
+    if (this.state.hasStorageError) this.scheduleSave();
+    this.activeDrain ??= this.drainQueue();
     await this.activeDrain;
   }
 
@@ -101,11 +103,11 @@ export class EditQueue {
     this.setEdits({ refusedEdits: [] });
   }
 
-  private async drain(): Promise<void> {
+  private async drainQueue(): Promise<void> {
     try {
       await this.lastSave;
       for (let edit = this.getNextEdit(); edit; edit = this.getNextEdit()) {
-        await this.deliver(edit);
+        await this.deliverEdit(edit);
         this.failureCount = 0;
         await this.lastSave;
       }
@@ -126,7 +128,7 @@ export class EditQueue {
     return this.isStarted && !isTyping ? edits[0] : undefined;
   }
 
-  private async deliver(edit: QueuedEdit): Promise<void> {
+  private async deliverEdit(edit: QueuedEdit): Promise<void> {
     const { sendEdit, saveResult, store, onRefusal } = this.options;
     let refusalCode: string | undefined;
     try {
@@ -142,7 +144,7 @@ export class EditQueue {
     if (!this.isStarted || !edits.includes(edit)) return;
     this.setEdits({
       edits: edits.filter((otherEdit) => otherEdit !== edit),
-      refusedEdits: refusalCode ? [...refusedEdits, { ...edit, refusalCode }] : refusedEdits,
+      refusedEdits: refusalCode ? appendEdit(refusedEdits, { ...edit, refusalCode }) : refusedEdits,
     });
     if (refusalCode) onRefusal(edit);
   }
@@ -159,6 +161,10 @@ export class EditQueue {
 
   private setEdits(changes: Partial<Pick<QueueState, 'edits' | 'refusedEdits'>>): void {
     this.setState(changes);
+    this.scheduleSave();
+  }
+
+  private scheduleSave(): void {
     this.lastSave = this.lastSave.then(() => this.saveEdits());
   }
 

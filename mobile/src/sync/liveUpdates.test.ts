@@ -11,7 +11,7 @@ installSyncLifecycle();
 const task = createTask();
 const plan = createPlan({ steps: [createStep({ tasks: [task] })] });
 const createPlans = (length: number) => Array.from({ length }, () => createPlan());
-const tickBody = () => ({ done: true, editedAt: new Date().toISOString() });
+const createTickBody = () => ({ done: true, editedAt: new Date().toISOString() });
 
 describe('saved copies', () => {
   test('a cold start offline has all 60 plans', async () => {
@@ -40,7 +40,7 @@ describe('saved copies', () => {
 
   test('a later start fetches only the plan that changed', async () => {
     const phone = await startSync([...createPlans(59), plan]);
-    phone.planServer.editRow(task.id, tickBody());
+    phone.planServer.editRow(task.id, createTickBody());
     phone.server.requests.length = 0;
 
     await phone.restart();
@@ -88,7 +88,7 @@ describe('the socket', () => {
 
   test("brings another device's tick to the plan and the list", async () => {
     const phone = await startSync([plan]);
-    phone.planServer.editRow(task.id, tickBody());
+    phone.planServer.editRow(task.id, createTickBody());
 
     await phone.receiveEvent({ type: 'planChanged', planId: plan.id });
 
@@ -122,7 +122,7 @@ describe('the socket', () => {
   test('reconnects and fetches what it missed', async () => {
     const phone = await startSync([plan]);
     phone.server.sockets[0]!.onclose!({ code: 1006 });
-    phone.planServer.editRow(task.id, tickBody());
+    phone.planServer.editRow(task.id, createTickBody());
 
     await advanceTime(1000);
     await phone.receiveEvent({ type: 'ready' });

@@ -43,7 +43,7 @@ function ignoreServerError(error: unknown): void {
 /** Keeps a current copy of every plan on the phone, using the list to tell which ones changed. */
 export class PlanRefresher {
   private readonly changedPlanIds = new Set<string>();
-  private readonly refetchTask = new SerialTask(() => this.refetch());
+  private readonly refetchTask = new SerialTask(() => this.refetchPlans());
   private readonly prefetchTask = new SerialTask(() => this.prefetchOutdatedPlans());
   private listSignature?: string;
   private pollTimer?: ReturnType<typeof setTimeout>;
@@ -69,7 +69,7 @@ export class PlanRefresher {
     this.refetchTask.request();
   }
 
-  private async refetch(): Promise<void> {
+  private async refetchPlans(): Promise<void> {
     const { api, queryClient, waitForEdits } = this.options;
     await waitForEdits();
     if (!this.unsubscribe) return;

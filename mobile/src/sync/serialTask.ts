@@ -7,10 +7,10 @@ export class SerialTask {
 
   request(): void {
     this.isRequested = true;
-    if (!this.isRunning) void this.run();
+    if (!this.isRunning) void this.runTask();
   }
 
-  private async run(): Promise<void> {
+  private async runTask(): Promise<void> {
     this.isRunning = true;
     while (this.isRequested) {
       this.isRequested = false;

@@ -48,13 +48,13 @@ export async function loadSync(
   const socket = new EventSocket({
     server,
     token,
-    onReady: synchronize,
+    onReady: synchronizeAccount,
     onPlanEvent: (planId) => refresher.refresh(planId),
     // The session ends on the 401 that this request receives.
     onUnauthorized: () => refresher.refresh(),
   });
 
-  function synchronize() {
+  function synchronizeAccount() {
     queue.sendNow();
     refresher.refresh();
   }
@@ -62,7 +62,7 @@ export async function loadSync(
   function handleConnectivityChange() {
     if (onlineManager.isOnline() && focusManager.isFocused()) {
       socket.open();
-      synchronize();
+      synchronizeAccount();
     } else {
       socket.close();
       // The system may suspend the app before the typing delay ends.
