@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Plan, Profile } from '@/api/generated/schema';
 import { addCalendarDays, toCalendarDate } from '@/domain/calendarDate';
@@ -29,12 +29,15 @@ export async function renderHome(plans: Plan[], profile: Partial<Profile> = {}) 
   return { services, serverPlans };
 }
 
-/** Reports a move to the background and back, upon which the app refetches. */
-export async function returnToForeground() {
+export async function reportAppState(state: AppStateStatus) {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   const isSubscribed = (index: number) => results[index]?.value.remove.mock.calls.length === 0;
   const listeners = calls.filter(([type], index) => type === 'change' && isSubscribed(index));
-  for (const state of ['background', 'active'] as const) {
-    await act(() => listeners.forEach(([, listener]) => listener(state)));
-  }
+  await act(() => listeners.forEach(([, listener]) => listener(state)));
+}
+
+/** Reports a move to the background and back, upon which the app refetches. */
+export async function returnToForeground() {
+  await reportAppState('background');
+  await reportAppState('active');
 }

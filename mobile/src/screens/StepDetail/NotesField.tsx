@@ -9,16 +9,20 @@ import { TextField } from '@/components/TextField';
 import { MAX_NOTES_LENGTH } from '@/domain/planLimits';
 import { useQueueState } from '@/sync/useQueueState';
 
+import { useAutosave } from './useAutosave';
+
 interface NotesFieldProps {
   step: Step;
   /** The scroll view whose content holds this field as a direct child. */
   scrollRef: RefObject<ScrollViewInstance | null>;
 }
 
-/** Queues every keystroke, so that leaving or closing the app has nothing left to save. */
 export function NotesField({ step, scrollRef }: NotesFieldProps): ReactElement {
   const { t } = useTranslation('step');
   const { editStep } = usePlanEdits();
+  const { scheduleSave, flushSave } = useAutosave((notes) =>
+    editStep(step.planId, step.id, { notes }),
+  );
   const isWaiting = useQueueState(({ isRetrying }) => isRetrying);
   const hasStorageError = useQueueState((state) => state.hasStorageError);
   const isOnline = useIsOnline();
@@ -37,10 +41,10 @@ export function NotesField({ step, scrollRef }: NotesFieldProps): ReactElement {
     return () => subscription.remove();
   }, [isFocused, scrollRef]);
 
-  function saveText(notes: string): void {
+  function changeText(notes: string): void {
     setTypedText(notes);
     setHasTyped(true);
-    editStep(step.planId, step.id, { notes });
+    scheduleSave(notes);
   }
 
   function getHint(): string {
@@ -65,9 +69,10 @@ export function NotesField({ step, scrollRef }: NotesFieldProps): ReactElement {
         error={hasStorageError ? t('notes.notSaved') : undefined}
         value={text}
         maxLength={MAX_NOTES_LENGTH}
-        onChangeText={saveText}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
+          flushSave();
           setIsFocused(false);
           setTypedText(null);
         }}

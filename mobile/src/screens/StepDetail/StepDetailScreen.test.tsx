@@ -1,6 +1,13 @@
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { createResource } from '@test/fixtures/resources';
-import { chooseDate, getDate, press, renderHome, returnToForeground } from '@test/planScreens';
+import {
+  chooseDate,
+  getDate,
+  press,
+  renderHome,
+  reportAppState,
+  returnToForeground,
+} from '@test/planScreens';
 import { restartApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -32,16 +39,27 @@ describe('notes', () => {
     });
   });
 
-  test('typed offline survive the app being killed', async () => {
+  test('typed offline survive the app being closed', async () => {
     const { services } = await renderStep();
     await act(() => services.network.setOnline(false));
     await typeNotes('Bus 7');
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
 
+    await reportAppState('background');
     await restartApp(services);
     await press('button', /^Open step/);
 
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Bus 7');
+  });
+
+  test('are queued at once when the app moves to the background', async () => {
+    const { services } = await renderStep();
+    await act(() => services.network.setOnline(false));
+    await typeNotes('Bus 7');
+
+    await reportAppState('background');
+
+    expect(screen.getByText(/1 change is saved/)).toBeOnTheScreen();
   });
 
   test('are not replaced by a refetch during typing', async () => {
