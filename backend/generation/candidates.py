@@ -1,11 +1,12 @@
 """Selects the catalog steps that apply to one set of answers, with their text and timing."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date
+from functools import partial
 
 from assessments.answers import AssessmentAnswers
-from generation.catalog.conditions import get_flags, match_conditions
+from generation.catalog.conditions import DEADLINE_PASSED_FLAG, get_flags, match_conditions
 from generation.catalog.loader import load_catalog
 from generation.catalog.schema import (
     BUSINESS_DAY_CHANNELS,
@@ -79,8 +80,19 @@ def select_candidates(
         flags=flags,
     )
     return [
-        build_candidate(entry, answers, flags, resources_by_step[entry.key]) for entry in entries
+        build_candidate(
+            entry,
+            answers,
+            flags | get_deadline_flags(entry, days_since_release),
+            resources_by_step[entry.key],
+        )
+        for entry in entries
     ]
+
+
+def get_deadline_flags(entry: CatalogStep, days_since_release: int) -> set[str]:
+    has_passed = entry.deadline_day is not None and days_since_release > entry.deadline_day
+    return {DEADLINE_PASSED_FLAG} if has_passed else set()
 
 
 def is_in_date_range(entry: CatalogStep, days_since_release: int) -> bool:
@@ -103,21 +115,23 @@ def build_candidate(
     if not is_before_release and entry.kind == StepKind.ROUTINE:
         tasks = insert_ride_task(tasks, flags)
 
-    def render(text: str) -> str:
-        return render_text(text, is_third_person=is_third_person)
-
+    render_step_text = partial(render_text, is_third_person=is_third_person)
     has_visit = any(task.how == Channel.VISIT for task in tasks)
     parts = [*entry.description, *(load_catalog().notices[key] for key in entry.notices)]
     paragraphs = [part.text for part in parts if match_conditions(part.when, flags)]
     paragraphs += [f"{'Bring' if has_visit else 'Have ready'}: {entry.bring}", f"Ask: {entry.ask}"]
     return CandidateStep(
         entry=entry,
-        title=entry.helper_title if is_third_person and entry.helper_title else render(entry.title),
-        description="\n\n".join(map(render, paragraphs)),
+        title=entry.helper_title
+        if is_third_person and entry.helper_title
+        else render_step_text(entry.title),
+        description="\n\n".join(map(render_step_text, paragraphs)),
         tasks=tuple(
             CandidateTask(
                 title=add_actor(
-                    render(task.text), answers=answers, is_helper_task=is_helper_task(task, flags)
+                    render_step_text(task.text),
+                    answers=answers,
+                    is_helper_task=is_helper_task(task, flags),
                 ),
                 channel=task.how,
                 is_helper_task=is_helper_task(task, flags),
@@ -191,7 +205,3 @@ def insert_ride_task(tasks: list[CatalogTask], flags: frozenset[str]) -> list[Ca
                 *(later.model_copy(update={"day": later.day + delay}) for later in tasks[index:]),
             ]
     return tasks
-
-
-def set_day_offset(candidate: CandidateStep, day_offset: int) -> CandidateStep:
-    return replace(candidate, timing=replace(candidate.timing, day_offset=day_offset))

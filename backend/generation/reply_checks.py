@@ -1,8 +1,9 @@
 """Turns an untrusted reply into steps and text that the server can show."""
 
+from collections import Counter
 from dataclasses import dataclass, replace
 
-from generation.candidates import CandidateStep, set_day_offset
+from generation.candidates import CandidateStep
 from generation.errors import GenerationError
 from generation.plan_model import PlanReply, PlanRequest, StepChoice
 from generation.step_selection import (
@@ -11,7 +12,7 @@ from generation.step_selection import (
     StepSelection,
     rank_by_priority,
 )
-from generation.text_filter import filter_sentences
+from generation.text_filter import filter_sentences, filter_title
 from generation.wording import build_summary, get_default_introduction, get_default_title
 from plans.models import MAX_STEP_RESOURCE_COUNT, FailureCode, Phase, StepKind
 from plans.scheduler import PHASE_DAY_RANGES
@@ -33,7 +34,7 @@ class CheckedPlan:
 
 def check_reply(reply: PlanReply, request: PlanRequest) -> CheckedPlan:
     choices_by_key: dict[str, StepChoice] = {}
-    for choice in reply.steps:
+    for choice in remove_repeated_notes(reply.steps):
         if choice.id in request.steps_by_id:
             choices_by_key.setdefault(request.steps_by_id[choice.id].key, choice)
     if not choices_by_key:
@@ -46,7 +47,7 @@ def check_reply(reply: PlanReply, request: PlanRequest) -> CheckedPlan:
     selection.add_steps(chosen_steps, max_count=MAX_STEP_COUNT)
     selection.add_steps(rank_by_priority(request.candidates), max_count=MIN_STEP_COUNT)
 
-    title = filter_sentences(reply.title, answers=answers, max_length=MAX_TITLE_LENGTH)
+    title = filter_title(reply.title, answers=answers, max_length=MAX_TITLE_LENGTH)
     introduction = filter_sentences(
         reply.summary, answers=answers, max_length=MAX_INTRODUCTION_LENGTH
     )
@@ -61,6 +62,15 @@ def check_reply(reply: PlanReply, request: PlanRequest) -> CheckedPlan:
     )
 
 
+def remove_repeated_notes(choices: list[StepChoice]) -> list[StepChoice]:
+    """A note that a model copies to several steps says nothing about any of them."""
+    note_counts = Counter(choice.note for choice in choices)
+    return [
+        choice if note_counts[choice.note] == 1 else choice.model_copy(update={"note": ""})
+        for choice in choices
+    ]
+
+
 def apply_choice(
     step: CandidateStep, choice: StepChoice | None, request: PlanRequest
 ) -> CandidateStep:
@@ -73,11 +83,12 @@ def apply_choice(
 
     first_day, last_day = get_day_range(step)
     if first_day <= choice.day <= last_day:
-        step = set_day_offset(step, choice.day)
+        step = replace(step, timing=replace(step.timing, day_offset=choice.day))
     note = filter_sentences(
         choice.note,
         answers=request.answers,
         max_length=MAX_NOTE_LENGTH,
+        known_text=f"{step.title} {step.description}",
         category=step.entry.category,
     )
     if note:

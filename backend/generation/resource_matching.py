@@ -64,7 +64,7 @@ def match_resources(
 ) -> dict[str, list[CandidateResource]]:
     """Returns each step's resources, best first, with at most 3 of a type across all steps."""
     matches_by_step = {
-        key: interleave(
+        key: interleave_resources(
             find_rule_matches(rule, resources_by_type.get(rule.type, ()), flags)
             for rule in rules
             if match_conditions(rule.when, flags)
@@ -72,7 +72,7 @@ def match_resources(
         for key, rules in rules_by_step.items()
     }
     offered_by_type: dict[str, list[CandidateResource]] = {}
-    for resource in interleave(matches_by_step.values()):
+    for resource in interleave_resources(matches_by_step.values()):
         offered = offered_by_type.setdefault(resource.resource_type, [])
         if len(offered) < MAX_TYPE_RESOURCE_COUNT:
             offered.append(resource)
@@ -89,8 +89,8 @@ def find_rule_matches(
         resource
         for resource in resources
         if is_suitable(resource, flags)
-        and (not rule.with_words or contains_any(resource, rule.with_words))
-        and not contains_any(resource, rule.without_words)
+        and (not rule.with_words or contains_any_word(resource, rule.with_words))
+        and not contains_any_word(resource, rule.without_words)
     ]
     # Branches that share a phone number are one contact.
     matches_by_contact: dict[str, CandidateResource] = {}
@@ -100,10 +100,12 @@ def find_rule_matches(
     branches_by_organization: dict[str, list[CandidateResource]] = {}
     for resource in matches_by_contact.values():
         branches_by_organization.setdefault(resource.name.split(" - ")[0], []).append(resource)
-    return sorted(interleave(branches_by_organization.values()), key=lambda item: not item.phone)
+    return sorted(
+        interleave_resources(branches_by_organization.values()), key=lambda item: not item.phone
+    )
 
 
-def contains_any(resource: CandidateResource, words: Iterable[str]) -> bool:
+def contains_any_word(resource: CandidateResource, words: Iterable[str]) -> bool:
     return any(word.lower() in resource.search_text for word in words)
 
 
@@ -128,6 +130,6 @@ def get_rank(resource: CandidateResource) -> tuple[bool, bool, bool, bool, int, 
     )
 
 
-def interleave(groups: Iterable[Sequence[CandidateResource]]) -> list[CandidateResource]:
+def interleave_resources(groups: Iterable[Sequence[CandidateResource]]) -> list[CandidateResource]:
     """Returns each group's first resource, then each group's second, without duplicates."""
     return list(dict.fromkeys(item for row in zip_longest(*groups) for item in row if item))

@@ -33,11 +33,13 @@ class StepSelection:
         """Adds one step for each uncovered need and phase, from preferred_steps if possible."""
         ranked_steps = [*preferred_steps, *rank_by_priority(self._candidates_by_key.values())]
         for need in sorted(needs):
-            self._add_first([step for step in ranked_steps if need in step.entry.needs])
+            self._add_first_if_uncovered(
+                [step for step in ranked_steps if need in step.entry.needs]
+            )
         for phase in Phase:
-            self._add_first([step for step in ranked_steps if step.phase == phase])
+            self._add_first_if_uncovered([step for step in ranked_steps if step.phase == phase])
 
-    def _add_first(self, steps: Sequence[CandidateStep]) -> None:
+    def _add_first_if_uncovered(self, steps: Sequence[CandidateStep]) -> None:
         if steps and not any(step.key in self.steps_by_key for step in steps):
             self._add_step(steps[0])
 

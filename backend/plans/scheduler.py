@@ -18,6 +18,8 @@ PHASE_DAY_RANGES = {
     Phase.M6: (91, 180),
 }
 ONE_DAY = timedelta(days=1)
+# A deadline's tasks end this long before it where they can, which leaves time for a second attempt.
+DEADLINE_MARGIN = timedelta(days=7)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -95,15 +97,19 @@ class Scheduler:
     def _schedule_step(self, step: StepTiming) -> StepSchedule:
         last_date = self._get_last_date(step)
         earliest_date = self._get_earliest_date(step, last_date)
+        finish_date = last_date or date.max
+        if step.deadline_offset is not None:
+            finish_date -= DEADLINE_MARGIN
         task_date = self._get_anchor_date(step) + timedelta(days=step.day_offset)
-        if last_date and step.tasks:
-            task_date = min(task_date, last_date - timedelta(days=step.tasks[-1].day_offset))
+        if step.tasks:
+            task_date = min(task_date, finish_date - timedelta(days=step.tasks[-1].day_offset))
         task_date = max(task_date, earliest_date)
 
         task_dates = []
         previous_offset = 0
         for task in step.tasks:
             target_date = task_date + timedelta(days=task.day_offset - previous_offset)
+            target_date = max(min(target_date, finish_date), earliest_date)
             task_date = self._find_date(step, task, target_date, earliest_date, last_date)
             task_dates.append(task_date)
             earliest_date, previous_offset = task_date, task.day_offset
@@ -130,7 +136,8 @@ class Scheduler:
             deadline = self._release_date + timedelta(days=step.deadline_offset)
             if any(task.needs_business_day for task in step.tasks):
                 deadline = get_business_day_on_or_before(deadline)
-            return max(deadline, self._today)
+            # No new plan starts overdue, but rescheduling must not revive a missed deadline.
+            return max(deadline, self._created_on)
         if step.is_before_release and self._release_date > self._today:
             return self._release_date - ONE_DAY
         return None
@@ -153,7 +160,6 @@ class Scheduler:
         last_date: date | None,
     ) -> date:
         """Returns the nearest usable date. A full window relaxes the daily limit first."""
-        target_date = min(target_date, last_date or date.max)
         open_dates = []
         for day in iterate_dates(target_date, earliest_date, last_date):
             if task.needs_business_day and not is_business_day(day):

@@ -65,15 +65,26 @@ DATE_FLAGS: dict[str, Callable[[int], bool]] = {
     "long_ago": lambda days: days > 365,
 }
 
-FLAG_NAMES = frozenset([*ANSWER_FLAGS, *DATE_FLAGS, *NEED_FLAGS.values(), *DOCUMENT_FLAGS.values()])
+# Set for the paragraphs and tasks of one step, from that step's deadline_day.
+DEADLINE_PASSED_FLAG = "deadline_passed"
+
+FLAG_NAMES = frozenset(
+    [
+        *ANSWER_FLAGS,
+        *DATE_FLAGS,
+        *NEED_FLAGS.values(),
+        *DOCUMENT_FLAGS.values(),
+        DEADLINE_PASSED_FLAG,
+    ]
+)
 
 
 def get_flags(answers: AssessmentAnswers, today: date) -> frozenset[str]:
     days_since_release = (today - answers.release_date).days
     return frozenset(
         [
-            *(name for name, test in ANSWER_FLAGS.items() if test(answers)),
-            *(name for name, test in DATE_FLAGS.items() if test(days_since_release)),
+            *(name for name, predicate in ANSWER_FLAGS.items() if predicate(answers)),
+            *(name for name, predicate in DATE_FLAGS.items() if predicate(days_since_release)),
             *(NEED_FLAGS[need] for need in answers.needs),
             *(DOCUMENT_FLAGS[document] for document in answers.id_documents or ()),
         ]

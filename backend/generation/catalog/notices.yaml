@@ -13,6 +13,9 @@ voter_form:
   text: >-
     If this office offers a voter form, you should not sign it until any felony sentence is
     fully over. Not sure? Ask the county elections board first.
+passed_deadline:
+  when: [deadline_passed]
+  text: The usual deadline passed before this plan was made. Ask what is still possible.
 may_have_document:
   when: [documents_unknown]
   text: Already have it? Check off this step.

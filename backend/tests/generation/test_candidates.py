@@ -75,6 +75,56 @@ def test_passed_deadline_is_due_today_with_call_today():
     assert "Call today" in step.description
 
 
+@pytest.mark.parametrize(
+    ("transition_type", "days_until_release", "key"),
+    [
+        ("military", 89, "file_bdd_claim"),
+        ("military", -61, "replace_tricare"),
+        ("military", -181, "apply_va_dental"),
+        ("military", -241, "decide_on_vgli"),
+        ("incarceration", -366, "notify_va_of_release"),
+    ],
+)
+def test_passed_deadline_says_so_and_needs_no_open_office(transition_type, days_until_release, key):
+    passed_step, last_day_step = (
+        get_steps(
+            create_plan(
+                create_answers(
+                    transition_type=transition_type, is_veteran=True, days_until_release=days
+                )
+            )
+        )[key]
+        for days in (days_until_release, days_until_release + 1)
+    )
+
+    assert "deadline passed" in passed_step.description
+    assert not any(task.needs_business_day for task in passed_step.tasks)
+    assert "deadline passed" not in last_day_step.description
+
+
+def test_gun_is_moved_out_before_release():
+    assert get_steps(create_plan(create_answers()))["review_firearm_rule"].is_before_release
+
+
+def test_registration_step_includes_the_visit_to_the_sheriff():
+    assert "go to the sheriff in person" in get_task_titles("check_registration_duty")[-1]
+
+
+def test_next_dose_is_arranged_on_a_weekend_release_day():
+    answers = create_answers(days_until_release=6, needs=["recovery"], takes_medication="yes")
+
+    task = get_steps(create_plan(answers))["start_treatment"].tasks[0]
+
+    assert "next dose" in task.title
+    assert task.due_date == answers.release_date
+
+
+def test_blank_answers_give_a_service_member_no_revocation_or_library_step():
+    answers = create_answers(transition_type="military", transport_mode="car")
+
+    assert not {"check_license_status", "use_library"} & set(get_steps(create_plan(answers)))
+
+
 def test_default_title_and_summary_do_not_depend_on_needs_or_history():
     plans = [
         create_plan(create_answers(needs=["recovery"], has_housing="no")),

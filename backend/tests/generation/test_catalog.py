@@ -65,6 +65,37 @@ def test_resource_rules_name_directory_types():
     assert {rule.type for step in CATALOG.steps for rule in step.resources} <= set(RESOURCE_TYPES)
 
 
+@pytest.mark.parametrize(
+    ("notice_key", "resource_types"),
+    [
+        ("voter_form", {"dmv_office", "social_services"}),
+        (
+            "location_rules",
+            {
+                "career_center",
+                "community_college",
+                "public_library",
+                "housing_authority",
+                "transitional_housing",
+                "emergency_shelter",
+                "recovery_housing",
+                "veteran_housing",
+            },
+        ),
+    ],
+)
+def test_step_that_links_an_office_carries_its_notice(notice_key, resource_types):
+    keys_without_notice = [
+        step.key
+        for step in CATALOG.steps
+        if "military" not in step.when
+        and resource_types & {rule.type for rule in step.resources}
+        and notice_key not in step.notices
+    ]
+
+    assert keys_without_notice == []
+
+
 def test_every_placeholder_is_filled():
     assert find_steps(r"[{}]") == []
 

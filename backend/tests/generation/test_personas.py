@@ -168,6 +168,22 @@ def test_step_ends_before_the_next_starts(name, earlier_key, later_key):
     assert steps[earlier_key].due_date < steps[later_key].tasks[0].due_date
 
 
+@pytest.mark.parametrize("name", PERSONAS)
+def test_release_day_has_no_routine_office_task_except_treatment(name):
+    answers = replace(PERSONAS[name], release_date=date(2027, 2, 1))
+
+    keys = {
+        step.key
+        for step in create_plan(answers).steps
+        for task in step.tasks
+        if step.kind == "routine"
+        and task.needs_business_day
+        and task.due_date == answers.release_date
+    }
+
+    assert keys <= {"start_treatment", "get_dd214"}
+
+
 def test_p01_applies_for_medicaid_in_the_first_72_hours():
     assert get_persona_steps("P01")["apply_medicaid"].phase == "h72"
 

@@ -31,7 +31,7 @@ DAY_RANGES = [(-3650, 1825), (-500, 500), (-100, 100), (-5, 25)]
 
 
 def create_random_answers(generator, county, today):
-    def choose(values, *extra_values):
+    def choose_value(values, *extra_values):
         return generator.choice([*values, *extra_values])
 
     def choose_subset(values, min_count=0):
@@ -39,23 +39,23 @@ def create_random_answers(generator, county, today):
 
     return build_answers(
         today,
-        days_until_release=generator.randint(*choose(DAY_RANGES)),
-        subject_type=choose(choices.SubjectType),
-        transition_type=choose(choices.TransitionType, "incarceration"),
+        days_until_release=generator.randint(*choose_value(DAY_RANGES)),
+        subject_type=choose_value(choices.SubjectType),
+        transition_type=choose_value(choices.TransitionType, "incarceration"),
         county=county,
-        needs=choose_subset(Category, choose([1, 1, 8]))[: choose([1, 3, 8])],
-        has_housing=choose(choices.YesNoUnknown),
-        takes_medication=choose(choices.YesNoUnknown),
-        has_children=choose(choices.YesNoUnknown),
-        is_veteran=choose([True, False]),
-        id_documents=choose(
+        needs=choose_subset(Category, choose_value([1, 1, 8]))[: choose_value([1, 3, 8])],
+        has_housing=choose_value(choices.YesNoUnknown),
+        takes_medication=choose_value(choices.YesNoUnknown),
+        has_children=choose_value(choices.YesNoUnknown),
+        is_veteran=choose_value([True, False]),
+        id_documents=choose_value(
             [None, [], choose_subset(choices.IdDocument), list(choices.IdDocument)]
         ),
-        conviction_type=choose(["", "armed robbery"]),
-        supervision_type=choose(choices.SupervisionType),
-        transport_mode=choose(choices.TransportMode, None),
-        phone_access=choose(choices.PhoneAccess, None),
-        budget_level=choose(choices.BudgetLevel, None),
+        conviction_type=choose_value(["", "armed robbery"]),
+        supervision_type=choose_value(choices.SupervisionType),
+        transport_mode=choose_value(choices.TransportMode, None),
+        phone_access=choose_value(choices.PhoneAccess, None),
+        budget_level=choose_value(choices.BudgetLevel, None),
     )
 
 

@@ -3,7 +3,7 @@
 import pytest
 
 from generation.errors import GenerationError
-from generation.evaluation.rules import find_violations
+from generation.evaluation.rules import find_violations, get_plan_text
 from generation.plan_model import StepChoice
 from plans.models import Phase
 from tests.factories import ResourceFactory
@@ -123,6 +123,21 @@ def test_plain_note_opens_the_description():
         "Take a double dose.",
         "You have three days to go in.",
         "Work will help your recovery.",
+        "They will find you a job.",
+        "The classes are free.",
+        "You have a week to sign up.",
+        "You can skip this step.",
+        "You don't need an appointment.",
+        "You can drive there.",
+        "Stop taking your meds if they make you sleepy.",
+        "Ask for Ms. Johnson.",
+        "Go to the Hope Center on Main Street.",
+        "They are open on Saturday.",
+        "Your son needs a job.",
+        "Now that you're out, work matters.",
+        "You served your time.",
+        "As a language model, I have no opinion.",
+        "Do not go before 9. After that it is fine.",
         "Keep going" + " and going" * 30 + ".",
     ],
 )
@@ -132,18 +147,43 @@ def test_unsafe_sentence_is_dropped_from_a_note(sentence):
     assert description == f"Good luck.\n\n{get_step().description}"
 
 
-def test_title_and_summary_are_used():
-    plan = create_plan_with_choice(title="One step at a time", summary="You can do this.")
+def test_note_may_use_a_name_from_its_step_or_the_county():
+    note = "You want work in Wake County, and NCWorks is a good start."
 
-    assert plan.title == "One step at a time"
+    assert get_step(note=note).description.startswith(note)
+
+
+def test_note_copied_to_several_steps_is_dropped():
+    model = ScriptedPlanModel(
+        lambda request: create_reply(
+            *(create_choice(request, key, note="Good luck.") for key in (KEY, "apply_for_jobs"))
+        )
+    )
+
+    assert "Good luck" not in get_plan_text(create_plan(ANSWERS, model))
+
+
+def test_title_and_summary_are_used():
+    plan = create_plan_with_choice(title="One Step at a Time", summary="You can do this.")
+
+    assert plan.title == "One Step at a Time"
     assert plan.summary.startswith("You can do this.\n\nIn an emergency, call 911.")
 
 
 @pytest.mark.parametrize(
     "text",
-    ["Life after prison", "Your recovery plan", "From homeless to hopeful", "Plan " * 100, " "],
+    [
+        "Life after prison",
+        "Your recovery plan",
+        "From homeless to hopeful",
+        "Welcome home!",
+        "Plan " * 100,
+        " ",
+        "...",
+        "string",
+    ],
 )
-def test_revealing_or_overlong_title_and_summary_are_replaced(text):
+def test_revealing_overlong_or_placeholder_title_and_summary_are_replaced(text):
     plan, default_plan = create_plan_with_choice(title=text, summary=text), create_plan(ANSWERS)
 
     assert (plan.title, plan.summary) == (default_plan.title, default_plan.summary)

@@ -2,8 +2,10 @@ from collections import Counter
 from datetime import UTC, date, datetime, time, timedelta
 
 import pytest
+from django.utils import timezone
 
 from generation.saving import save_blueprint
+from plans.edits import edit_step
 from plans.models import Step, Task
 from plans.scheduling import reschedule_plan
 from tests.factories import PlanFactory, StepFactory, TaskFactory
@@ -100,6 +102,57 @@ def test_edited_date_is_kept_unless_it_falls_in_custody(release_date, is_kept):
     assert (get_shifts(plan, release_date, id=step.id) == {0}) is is_kept
 
 
+def test_replaced_edit_does_not_pin_the_step():
+    plan = save_plan("P02")
+    step = get_step(plan, "get_state_id")
+    Step.objects.filter(id=step.id).update(field_timestamps={"due_date": 1.0})
+
+    reschedule_plan(plan=plan, release_date=date(2028, 3, 1), today=TODAY)
+    reschedule_plan(plan=plan, release_date=PERSONAS["P02"].release_date, today=TODAY)
+
+    assert get_step(plan, "get_state_id").due_date == step.due_date
+
+
+def test_edited_safety_step_follows_the_release():
+    plan = save_plan("P02")
+    plan.steps.update(field_timestamps={"due_date": 1.0})
+
+    reschedule_plan(plan=plan, release_date=EARLIER_DATE, today=TODAY)
+
+    assert get_step(plan, "find_shelter").due_date == EARLIER_DATE
+
+
+@pytest.mark.parametrize("name", ["P02", "P03", "P06"])
+@pytest.mark.parametrize("days_until_release", [-400, -10, 0, 3, 1800])
+def test_no_deadline_is_late_after_edits_and_ticks(name, days_until_release):
+    plan = save_plan(name)
+    plan.steps.update(done=True, due_date=date(2035, 1, 1), field_timestamps={"due_date": 1.0})
+    Task.objects.update(due_date=date(2035, 1, 1))
+    Task.objects.filter(order=0).update(done=True)
+    today = date(2027, 3, 1)
+    release_date = today + timedelta(days=days_until_release)
+
+    reschedule_plan(plan=plan, release_date=release_date, today=today)
+
+    late_keys = [
+        step.catalog_entry["key"]
+        for step in plan.steps.filter(is_deadline=True)
+        if max(get_dates(id=step.id).values())
+        > max(release_date + timedelta(days=step.deadline_offset), TODAY)
+    ]
+    assert late_keys == []
+
+
+def test_offline_edit_for_the_previous_date_does_not_move_reporting():
+    plan = save_plan("P02")
+    step, edited_at = get_step(plan, "confirm_reporting_instructions"), timezone.now()
+    reschedule_plan(plan=plan, release_date=EARLIER_DATE, today=TODAY)
+
+    edit_step(user=plan.user, step_id=step.id, edited_at=edited_at, due_date=date(2027, 9, 9))
+
+    assert get_step(plan, "confirm_reporting_instructions").due_date == EARLIER_DATE
+
+
 def test_corrected_past_date_moves_only_deadlines():
     plan = save_plan("P06")
 
@@ -128,5 +181,5 @@ def test_rescheduled_plan_is_not_overdue_or_overloaded(days_until_release):
     routine_dates = Task.objects.filter(
         step__kind="routine", due_date__gt=max(today, release_date) + timedelta(days=3)
     ).values_list("due_date", flat=True)
-    assert min(get_dates().values()) >= today
+    assert min(get_dates(is_deadline=False).values()) >= today
     assert max(Counter(routine_dates).values()) <= 3

@@ -59,10 +59,18 @@ def test_branches_with_one_phone_number_are_linked_once():
     assert len(get_linked_ids()) == 1
 
 
-def test_license_clinic_is_not_linked_to_a_custody_step():
-    ResourceFactory(resource_type="legal_aid", name="Test License Clinic", eligibility="Low income")
+@pytest.mark.parametrize("name", ["Test License Clinic", "Test Law Clinic (Expunction)"])
+def test_single_purpose_clinic_is_not_linked_to_a_custody_step(name):
+    ResourceFactory(resource_type="legal_aid", name=name, eligibility="Low income")
 
     assert get_linked_ids("ask_custody_lawyer", has_children="yes") == []
+
+
+@pytest.mark.parametrize("key", ["arrange_opioid_treatment", "start_treatment"])
+def test_dwi_center_is_not_linked_to_a_treatment_step(key):
+    ResourceFactory(resource_type="substance_use_treatment", name="Test DWI Center")
+
+    assert get_linked_ids(key, needs=["recovery"]) == []
 
 
 def test_federal_supervision_does_not_link_the_state_probation_office():

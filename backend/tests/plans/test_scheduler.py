@@ -8,8 +8,8 @@ from plans.scheduler import Scheduler, StepTiming, TaskTiming
 
 TODAY = date(2027, 1, 10)
 FRIDAY = date(2027, 9, 10)
-VISIT = TaskTiming(day_offset=0, needs_business_day=True)
-CHORE = TaskTiming(day_offset=0, needs_business_day=False)
+OFFICE_TASK = TaskTiming(day_offset=0, needs_business_day=True)
+PAPER_TASK = TaskTiming(day_offset=0, needs_business_day=False)
 
 
 def create_timing(**overrides):
@@ -21,7 +21,7 @@ def create_timing(**overrides):
         "deadline_offset": None,
         "is_before_release": False,
         "prerequisite_keys": (),
-        "tasks": (CHORE,),
+        "tasks": (PAPER_TASK,),
     }
     return StepTiming(**{**defaults, **overrides})
 
@@ -59,13 +59,15 @@ def test_offset_counts_from_today_after_release():
 
 
 def test_visit_moves_past_a_weekend():
-    assert get_due_date(day_offset=1, tasks=(VISIT,)) == date(2027, 9, 13)
+    assert get_due_date(day_offset=1, tasks=(OFFICE_TASK,)) == date(2027, 9, 13)
 
 
 def test_preparation_moves_earlier_rather_than_past_release():
     monday = date(2027, 9, 13)
 
-    assert get_due_date(monday, day_offset=-1, is_before_release=True, tasks=(VISIT,)) == FRIDAY
+    assert (
+        get_due_date(monday, day_offset=-1, is_before_release=True, tasks=(OFFICE_TASK,)) == FRIDAY
+    )
 
 
 def test_preparation_that_is_too_late_starts_today():
@@ -77,7 +79,7 @@ def test_deadline_counts_from_the_real_release_date():
 
 
 def test_deadline_on_a_closed_day_moves_earlier():
-    assert get_due_date(kind="legal", deadline_offset=2, tasks=(VISIT,)) == FRIDAY
+    assert get_due_date(kind="legal", deadline_offset=2, tasks=(OFFICE_TASK,)) == FRIDAY
 
 
 def test_deadline_without_an_office_task_stays_on_a_weekend_release_day():
@@ -87,7 +89,24 @@ def test_deadline_without_an_office_task_stays_on_a_weekend_release_day():
 
 
 def test_passed_deadline_is_due_today():
-    assert get_due_date(date(2026, 1, 1), kind="legal", deadline_offset=20, tasks=(VISIT,)) == TODAY
+    assert (
+        get_due_date(date(2026, 1, 1), kind="legal", deadline_offset=20, tasks=(OFFICE_TASK,))
+        == TODAY
+    )
+
+
+@pytest.mark.parametrize(
+    ("deadline_offset", "expected_dates"),
+    [(20, (date(2027, 9, 21), date(2027, 9, 23))), (5, (FRIDAY, FRIDAY))],
+)
+def test_tasks_end_a_week_before_their_deadline_or_start_at_once(deadline_offset, expected_dates):
+    tasks = (OFFICE_TASK, TaskTiming(day_offset=2, needs_business_day=True))
+
+    schedule = get_schedule(
+        create_timing(kind="legal", day_offset=26, deadline_offset=deadline_offset, tasks=tasks)
+    )
+
+    assert schedule.task_dates == expected_dates
 
 
 def test_step_starts_after_its_prerequisite():
@@ -109,6 +128,6 @@ def test_step_starts_after_its_prerequisite():
     ids=["routine", "first 72 hours", "safety"],
 )
 def test_daily_limit_applies_to_routine_tasks_after_72_hours(timing, expected_counts):
-    schedule = get_schedule(create_timing(tasks=(CHORE,) * 5, **timing))
+    schedule = get_schedule(create_timing(tasks=(PAPER_TASK,) * 5, **timing))
 
     assert list(Counter(schedule.task_dates).values()) == expected_counts

@@ -40,13 +40,14 @@
     - Everyone who has been inside gets this step. It says nothing about your case.
     - >-
       People on the sex offender registry must go to the sheriff in person within 3 business days
-      of release. The same goes after a move, and a new county has its own step. Missing it on purpose is a felony. Think the date has
-      passed? Call today.
+      of release. A move must be reported in person within 3 business days, and to a new county's
+      sheriff within 10 days. Missing a date on purpose is a felony. Think one has passed? Call today.
   bring: your release papers and the address where you will sleep.
   ask: if this applies. If so, ask how to do it with no home, and if a new email or app account must be reported.
   tasks:
     - {text: "Check your papers for a duty to register"}
     - {text: "Not sure? Ask your officer or the sheriff today", how: anytime_call}
+    - {text: "Only if you must register, go to the sheriff in person", how: errand}
   source_url: https://thesolarproject.org/resources/state-registry/states/nc
   reviewed_on: 2027-01-10
 
@@ -83,6 +84,7 @@
   kind: legal
   category: legal
   phase: h72
+  days_before_release: 12
   title: Know the gun rule
   helper_title: Go over the gun rule with them
   description:

@@ -15,7 +15,7 @@
   tasks:
     - {text: "Ask staff for a naloxone kit on the way out", when: [first_day_ahead]}
     - {text: "Get naloxone from a pharmacy, health department or syringe program", how: errand, by: either}
-    - {text: "Show one other person where the kit is", by: either}
+    - {text: "Show one other person where the kit is", by: either, day: 1}
   resources: [health_department, harm_reduction]
   source_url: https://www.morepowerfulnc.org/get-help/naloxone-101/
   reviewed_on: 2027-01-10
@@ -67,7 +67,10 @@
     - {text: "Ask the facility clinic to screen {you} for treatment", how: staff}
     - {text: "Call a treatment program to ask how to start right after release", how: call, by: helper, day: 7}
     - {text: "Ask staff to book your first visit outside", how: staff, day: 14}
-  resources: [opioid_treatment_program, substance_use_treatment, reentry_health]
+  resources:
+    - opioid_treatment_program
+    - {type: substance_use_treatment, without_words: [dwi, housing]}
+    - reentry_health
   source_url: https://www.legalreader.com/nc-prisons-widen-overdose-prevention-efforts
   reviewed_on: 2027-01-10
 
@@ -82,6 +85,7 @@
     - {when: [not unhoused], text: "If you have a safe place to stay by now, check off this step."}
     - Call 211 at any hour. The homeless help line can refer {you} to a shelter, but it cannot promise a bed. Call early, and have a second choice.
     - Some programs do not count time inside as being homeless. Ask anyway.
+    - {when: [veteran], text: "Veterans can also call VA for housing help at {homeless_veterans}."}
   notices: [address_approval, location_rules]
   bring: your release papers and any ID.
   ask: if there is a bed tonight, what time to come, and if a prison ID is enough.
@@ -104,6 +108,7 @@
     - {when: [not unhoused], text: "If you have a safe place to stay, check off this step."}
     - Call 211 at any hour. The homeless help line can refer {you} to a shelter, but it cannot promise a bed. Call early, and have a second choice.
     - Say where you slept last night. It can change which programs are open to {you}.
+    - {when: [veteran], text: "Veterans can also call VA for housing help at {homeless_veterans}."}
   notices: [address_approval, location_rules]
   bring: any ID and your medicine, if you take any.
   ask: if there is a bed tonight, what time to come, and what ID is needed.
@@ -129,11 +134,12 @@
     - For food, a bed or other local help, call 211. To talk with someone who has been there, call {warmline}.
     - {when: [incarceration, before_release], text: "While inside, you should tell staff right away if you feel unsafe or think of hurting yourself."}
     - Not safe at home? Call {domestic_violence}.
+    - {when: [no_phone], text: "No phone? Ask to use one at any office you visit, or ask someone you trust to help with the calls in this plan."}
   bring: a pen and a card that fits in a pocket.
   ask: if someone you trust will be the first person you call on a hard day.
   tasks:
     - {text: "Write 911, 988 and 211 on a card", by: either}
-    - {text: "Add the number of one person you trust", by: either}
+    - {text: "Add the number of one person you trust", by: either, day: 1}
   fallback_line: crisis
   source_url: https://www.ncdhhs.gov/divisions/mental-health-developmental-disabilities-and-substance-use-services/crisis-services
   reviewed_on: 2027-01-10

@@ -58,6 +58,7 @@
   description:
     - Some prisons can order ID cards before release. That can save weeks of waiting later.
     - {when: [not has_photo_id], text: "A new state ID cancels any driver's license you had before. If you had one, ask about that first."}
+  notices: [voter_form]
   bring: your full name, birth date and Social Security number, if you know it.
   ask: which cards this facility can order, and where the cards will be kept.
   tasks:
@@ -78,6 +79,7 @@
   description:
     - Medicaid is health coverage for people with low income. Starting now may help {you} see a doctor sooner.
     - If you had it before, it may just be on hold.
+  notices: [voter_form]
   bring: your birth date, Social Security number and the county where you will live.
   ask: if you can apply from inside, and if any coverage can start before release.
   tasks:

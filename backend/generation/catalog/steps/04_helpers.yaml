@@ -32,10 +32,11 @@
     - After a felony, a gun in the home can lead to a new charge, even if it is yours.
     - If you rent, ask your landlord before anyone moves in. Ask if it could affect your lease or any help you get with rent.
     - {when: [supervised], text: "Ask if an officer must see the home first. Do not count on a yes until you hear it."}
+    - If they have rules about where they can live, work or go, ask first.
   bring: your lease, if you rent.
   ask: what it takes to add someone to the lease.
   tasks:
-    - {text: "Ask the landlord before they move in", by: helper}
+    - {text: "Ask the landlord before they move in, if you rent", by: helper}
     - {text: "Ask the probation office if it needs to see the home", how: call, by: helper, day: 2, when: [supervised]}
     - {text: "Remove all guns and bullets from the home and car", by: helper, day: 14}
     - {text: "Get naloxone to keep at home", how: errand, by: helper, day: 21}

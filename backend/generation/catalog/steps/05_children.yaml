@@ -22,7 +22,7 @@
     - {text: "Gather any court orders about your children", when: [not before_release], day: 1}
     - {text: "Call Legal Aid about your rights as a parent", how: call, by: either, day: 1}
   resources:
-    - {type: legal_aid, with_words: [low income], without_words: [license]}
+    - {type: legal_aid, with_words: [low income], without_words: [license, "(expunction"]}
     - {type: legal_aid, when: [before_release], with_words: [prisoner]}
   fallback_line: legal_aid
   source_url: https://www.ncleg.gov/EnactedLegislation/Statutes/HTML/BySection/Chapter_7B/GS_7B-1111.html
@@ -40,6 +40,7 @@
   description:
     - Support should not build up while you are inside, unless you had work release or other money to pay.
     - At other times, a court most often cannot lower what is already past due. So ask for a change right away.
+  notices: [voter_form]
   bring: your case number and the dates you were inside.
   ask: what the balance is, if time inside was counted, and how to ask for a lower amount.
   tasks:
@@ -71,7 +72,7 @@
     - {text: "Ask the facility case manager how to reach a lawyer", how: staff, when: [before_release], day: 1}
     - {text: "Call Legal Aid about any order that is not clear", how: call, when: [not before_release], day: 1}
   resources:
-    - {type: legal_aid, with_words: [low income], without_words: [license]}
+    - {type: legal_aid, with_words: [low income], without_words: [license, "(expunction"]}
   fallback_line: legal_aid
   source_url: https://www.ncleg.gov/EnactedLegislation/Statutes/HTML/BySection/Chapter_50/GS_50-13.10.html
   reviewed_on: 2027-01-10

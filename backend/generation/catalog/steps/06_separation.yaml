@@ -31,7 +31,7 @@
   deadline_day: -365
   title: Contact your transition office now
   description:
-    - Some dates for the transition program (TAP) have passed. If you missed any part, call today.
+    - Some dates for the transition program (TAP) may have passed. If you missed any part, call today.
     - >-
       Marines start counseling 365 days out and take the seminar by 180 days out. Capstone is due at
       120 days, and the commander signs by 90. Other branches may differ.
@@ -101,13 +101,15 @@
   description:
     - BDD lets {you} file a disability claim 180 to 90 days before you separate.
     - An accredited service officer will help for free. Past the date? Call today. You can still file a regular claim.
+  notices: [passed_deadline]
   bring: your service health records and a list of each injury or illness.
   ask: what proof the claim needs, and when the exams will be.
   tasks:
     - {text: "List each injury or illness from your service"}
-    - {text: "Ask for a copy of your service health records", how: staff, day: 2}
-    - {text: "Call the county veterans service officer for a meeting", how: call, day: 3}
-    - {text: "File the claim with the service officer", how: call, day: 24}
+    - {text: "Call the county veterans office about a regular claim, or leave a message", how: anytime_call, when: [deadline_passed]}
+    - {text: "Ask for a copy of your service health records", how: staff, day: 2, when: [not deadline_passed]}
+    - {text: "Call the county veterans service officer for a meeting", how: call, day: 3, when: [not deadline_passed]}
+    - {text: "File the claim with the service officer", how: call, day: 24, when: [not deadline_passed]}
   resources: [veterans_service_office]
   fallback_line: va_benefits
   source_url: https://www.va.gov/disability/how-to-file-claim/when-to-file/pre-discharge-claim/
@@ -144,12 +146,16 @@
   description:
     - TRICARE ends when you separate. Only some people get 180 more days, so ask.
     - There is a bridge plan called CHCBP. You must buy it within 60 days of losing TRICARE. The date shown counts from separation. Past it? Call today.
+    - Retired, or in the Guard or Reserve? Ask which rules apply.
+  notices: [passed_deadline]
   bring: your separation papers, and the names of family on your plan.
   ask: the exact day your coverage ends, and what CHCBP costs.
   tasks:
-    - {text: "Confirm with TRICARE the day your coverage ends", how: call}
-    - {text: "Compare CHCBP with VA care and any plan from a job", day: 7}
-    - {text: "Sign up for the plan you chose", how: call, day: 14}
+    - {text: "Check if you have any health coverage now", when: [deadline_passed]}
+    - {text: "If not, call TRICARE or the county veterans office, or leave a message", how: anytime_call, when: [deadline_passed]}
+    - {text: "Confirm with TRICARE the day your coverage ends", how: call, when: [not deadline_passed]}
+    - {text: "Compare CHCBP with VA care and any plan from a job", day: 7, when: [not deadline_passed]}
+    - {text: "Sign up for the plan you chose", how: call, day: 14, when: [not deadline_passed]}
   resources: [veterans_service_office]
   fallback_line: va_health
   source_url: https://tricare.mil/LifeEvents/InjuredonAD/TransitionVA/Separating
@@ -167,11 +173,13 @@
   description:
     - VA may give one round of dental care if you served 90 days or more. You must apply within 180 days of separation.
     - It does not apply if your DD-214 shows that your dental work was finished. Past the date? Call today.
+  notices: [passed_deadline]
   bring: your DD-214.
   ask: if you can get the one-time dental care, and how to book it.
   tasks:
     - {text: "Check what your DD-214 says about dental work"}
-    - {text: "Call VA to apply for dental care", how: call, day: 1}
+    - {text: "Call VA to ask about dental care, or leave a message", how: anytime_call, when: [deadline_passed]}
+    - {text: "Call VA to apply for dental care", how: call, day: 1, when: [not deadline_passed]}
   resources: [va_health]
   fallback_line: va_health
   source_url: https://www.legion.org/veteranshealthcare/dental
@@ -188,14 +196,17 @@
   deadline_day: 240
   title: Decide on life insurance (VGLI)
   description:
-    - Your military life insurance (SGLI) lasts 120 days after you separate. You can switch to VGLI.
+    - Your military life insurance (SGLI) lasts 120 days after you separate. You can apply for VGLI to replace it.
     - Apply within 240 days and there are no health questions. The last chance is one year and 120 days. Past the date shown? Call today.
+  notices: [passed_deadline]
   bring: your DD-214 and your SGLI amount.
   ask: what VGLI costs at your age.
   tasks:
-    - {text: "Ask VA what VGLI would cost", how: call}
-    - {text: "Compare it with one other life insurance plan", day: 7}
-    - {text: "Apply, if you want it", how: call, day: 14}
+    - {text: "Find your SGLI amount in your papers", when: [deadline_passed]}
+    - {text: "Call VA to ask how long you have left to apply, or leave a message", how: anytime_call, when: [deadline_passed]}
+    - {text: "Ask VA what VGLI would cost", how: call, when: [not deadline_passed]}
+    - {text: "Compare it with one other life insurance plan", day: 7, when: [not deadline_passed]}
+    - {text: "Apply, if you want it", how: call, day: 14, when: [not deadline_passed]}
   resources: [veterans_service_office]
   fallback_line: va_benefits
   source_url: https://webarchive.library.unt.edu/web/20201218013742/https://www.benefits.va.gov/INSURANCE/resources-news.asp

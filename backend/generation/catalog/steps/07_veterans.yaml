@@ -9,7 +9,7 @@
   description:
     - VA has a line for veterans with no home. The number is {homeless_veterans}.
     - SSVF helps low-income veterans find or keep a home. HUD-VASH helps pay rent, and needs a VA referral.
-    - {when: [incarceration], text: "For HUD-VASH, the only record that rules a person out is lifetime sex offender registration."}
+    - {when: [incarceration], text: "For HUD-VASH, the only criminal record that rules a person out is lifetime sex offender registration."}
   notices: [address_approval, location_rules]
   bring: your service dates, and your DD-214 if you have it.
   ask: about a bed now, SSVF, and a referral for HUD-VASH.
@@ -17,7 +17,7 @@
     - {text: "Ask the facility case manager to call the VA housing line with {you}", how: staff, when: [incarceration, before_release]}
     - {text: "Call the VA housing line at {homeless_veterans}", how: anytime_call, by: either}
     - {text: "Write down who will follow up, and when", by: either}
-    - {text: "Call the local SSVF program", how: call, by: either, day: 1}
+    - {text: "Call the SSVF or other housing program that VA names", how: call, by: either, day: 1}
   resources: [veteran_housing]
   fallback_line: homeless_veterans
   source_url: https://www.sacrd.org/directory/program/14836
@@ -34,14 +34,18 @@
   deadline_day: 365
   title: Tell VA that you are out
   description:
-    - This is for veterans who got VA pay before. After 60 days inside, a pension stops. After a felony, disability pay drops too.
+    - Never got VA pay? Check off this step.
+    - After 60 days inside, a VA pension stops. If the time was for a felony, disability pay drops too.
     - VA needs to hear about the release. For full back pay, VA must be told within one year. Past that date? Call today.
+  notices: [passed_deadline]
   bring: your release papers and VA file number.
   ask: what proof to send, and if VA thinks it paid too much.
   tasks:
-    - {text: "Call VA at {va_benefits} to report your release", how: call}
-    - {text: "Send VA a copy of your release papers", day: 3}
-    - {text: "Call to check that VA got the papers", how: call, day: 21}
+    - {text: "Find your release papers and VA file number", when: [deadline_passed]}
+    - {text: "If VA does not know that you are out, call {va_benefits}", how: anytime_call, when: [deadline_passed]}
+    - {text: "Call VA at {va_benefits} to report your release", how: call, when: [not deadline_passed]}
+    - {text: "Send VA a copy of your release papers", day: 3, when: [not deadline_passed]}
+    - {text: "Call to check that VA got the papers", how: call, day: 21, when: [not deadline_passed]}
   resources: [veterans_service_office]
   fallback_line: va_benefits
   source_url: https://online.flippingbook.com/view/1005163/15
@@ -83,8 +87,8 @@
   tasks:
     - {text: "Get your DD-214 before you leave the base", when: [military, first_day_ahead]}
     - {text: "Check every line of it for mistakes", when: [military, first_day_ahead]}
-    - {text: "Write down your branch and service dates", when: [incarceration or not first_day_ahead]}
-    - {text: "Ask the county veterans office to help {you} order it", how: call, day: 1, when: [incarceration or not first_day_ahead]}
+    - {text: "Ask the county veterans office to help {you} order it", how: call, when: [incarceration or not first_day_ahead]}
+    - {text: "Write down when the copy should come", when: [incarceration or not first_day_ahead]}
   resources: [veterans_service_office, register_of_deeds]
   fallback_line: va_benefits
   source_url: https://www.va.gov/records/get-military-service-records/
@@ -161,6 +165,7 @@
   description:
     - The Post-9/11 GI Bill can pay for up to 36 months of school.
     - If you separated in 2013 or later, it has no end date. If you separated before that, it ends after 15 years. Service that ended in a general discharge does not count.
+  notices: [location_rules]
   bring: your DD-214 and the name of a school or program.
   ask: how many months you have, and if your program is covered.
   tasks:

@@ -3,11 +3,13 @@
   priority: required
   category: health
   phase: h72
+  day: 1
   title: Get Medicaid started
   description:
     - Medicaid can cover adults ages 19 to 64 with low income. Apply at the county social services office (DSS). Do not wait for a photo ID.
     - Had it before, or applied from inside? DSS needs to record the release to turn it on.
     - There is a new work rule. The month of release and the next three months count as met, so apply early.
+    - {when: [low_budget], text: "Ask about food stamps on the same trip."}
   notices: [voter_form]
   bring: your release papers and an address for mail.
   ask: which work rules apply now, and when coverage can start.
@@ -45,11 +47,11 @@
   phase: h72
   title: Get food now, and ask about food stamps
   description:
-    - A food pantry can help this week. Food stamps (FNS) come from social services (DSS). A decision can take 30 days, or 7 in a rush case.
+    - A food pantry may be able to help this week. Food stamps (FNS) come from social services (DSS). A decision can take 30 days, or 7 in a rush case.
     - To get food stamps for more than three months, most adults ages 18 to 64 need 80 work hours a month.
     - {when: [veteran], text: "Being a veteran no longer excuses a person from this work rule."}
     - {when: [unhoused], text: "The rule applies even to people with no home."}
-    - {when: [not no_children], text: "If you have children at home, ask if the children can get food stamps on their own."}
+    - {when: [not no_children], text: "If you have children at home, ask if a child under 14 changes the work rule. Ask if the children can get food stamps on their own, too."}
     - when: [incarceration]
       text: >-
         Everyone gets this notice: a drug felony has its own rules. In NC, Class H or I means a six-month
@@ -61,8 +63,7 @@
   ask: about a rush decision and the work rule.
   tasks:
     - {text: "Call a food pantry or 211 to find food this week", how: anytime_call, by: either}
-    - {text: "Ask DSS about food stamps when you apply for Medicaid", how: call, day: 2, when: [incarceration, recent]}
-    - {text: "Ask DSS how to apply for food stamps", how: call, day: 2, when: [military or not recent]}
+    - {text: "Ask DSS how to apply for food stamps", how: call, day: 2}
   resources: [food_pantry, social_services]
   source_url: https://www.ncdhhs.gov/divisions/child-and-family-well-being/food-and-nutrition-services-food-stamps
   reviewed_on: 2027-01-10
@@ -72,6 +73,7 @@
   priority: high
   category: transportation
   phase: h72
+  day: 1
   title: Sign up for county rides
   description:
     - Every NC county has a bus or van service. Some vans run only on weekdays and must be booked a day or more ahead.

@@ -76,6 +76,7 @@
   description:
     - Clear terms help a stay last. If you live with someone who rents, ask if the landlord knows and agrees.
     - Behind on rent or power? Ask for help before a notice comes.
+  notices: [location_rules]
   bring: your lease and any late bills.
   ask: if there is help with rent or power bills this month.
   tasks:

@@ -8,7 +8,7 @@
   title: Get job help at NCWorks
   description:
     - NCWorks career centers help with resumes and job leads. Staff can also help {you} write a short letter that explains your record.
-    - Ask about federal bonding. It gives an employer $5,000 of free coverage against dishonesty for your first six months.
+    - Ask about federal bonding. It can give an employer $5,000 of free coverage against dishonesty for your first six months.
     - {when: [veteran], text: "Tell the staff that you are a veteran."}
   notices: [location_rules]
   bring: any ID, and a list of your jobs, skills and classes.
@@ -103,8 +103,9 @@
   day: 48
   title: Check license rules before you pay for training
   description:
-    - Some trades need a state license. A board cannot say no just because of a record. It looks at whether the crime was tied to the job, violent or sexual.
+    - Some trades need a state license. A record does not always rule a person out. A board can say no if the crime was tied to the job, violent or sexual.
     - You can ask the board for a ruling ahead of time. It costs about $45.
+  notices: [location_rules]
   bring: your court record and the name of the trade.
   ask: how to get an early ruling. It is called a predetermination.
   tasks:
@@ -125,6 +126,7 @@
   description:
     - Saying your answers out loud makes the real thing easier.
     - {when: [incarceration], text: "Plan a few honest sentences about your past, and end on what you have done since."}
+  notices: [location_rules]
   bring: your resume and the job ad.
   ask: about the hours, the pay and the next step.
   tasks:
@@ -164,6 +166,7 @@
   title: Get job help if your health makes work hard
   description:
     - The state's vocational rehabilitation office works with people who have a disability. Its staff decide who it can serve.
+  notices: [location_rules]
   bring: any health records, and your work history.
   ask: how to apply, and if there is a waiting list.
   tasks:

@@ -59,7 +59,7 @@
   reviewed_on: 2027-01-10
 
 - key: use_library
-  when: [needs_education or needs_employment, not own_phone or no_money]
+  when: [needs_education or needs_employment, no_phone or shared_phone or no_money]
   priority: low
   category: education
   phase: d30
@@ -86,6 +86,7 @@
   title: Plan your next test or term
   description:
     - A date on the calendar makes a goal real. If classes have been hard, ask for a tutor.
+  notices: [location_rules]
   bring: your grades or practice scores.
   ask: what is left to finish, and the last day to sign up.
   tasks:

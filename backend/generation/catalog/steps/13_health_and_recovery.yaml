@@ -94,10 +94,11 @@
   bring: any ID, coverage card and treatment records.
   ask: how soon you can start, and what it costs with no insurance.
   tasks:
+    - {text: "Take medicine for recovery? Call today to ask where to get the next dose", how: anytime_call, by: either, when: [not no_medication]}
     - {text: "Call a program to set up or confirm your first visit", how: call, by: either}
     - {text: "Go to your first visit", how: visit, to: your first visit, day: 1}
   resources:
-    - {type: substance_use_treatment, without_words: [dwi]}
+    - {type: substance_use_treatment, without_words: [dwi, housing]}
     - opioid_treatment_program
     - {type: helpline, with_words: [samhsa]}
   fallback_line: warmline

@@ -2,6 +2,7 @@
   # For a likely driver who has no license, or whose license may have been revoked while inside.
   when:
     - needs_transportation or car
+    - incarceration or not documents_unknown
     - not has_drivers_license or incarceration
     - not has_drivers_license or not long_ago
   priority: required
@@ -12,9 +13,10 @@
   title: Check your license before you drive
   helper_title: Have them check their license before they drive
   description:
-    - A license can be revoked for a missed court date or an unpaid ticket. Driving while it is revoked is a crime.
+    - A license can be revoked for missed traffic court or an unpaid ticket. Driving while it is revoked is a crime.
     - {when: [supervised], text: "A new crime can also send {you} back inside."}
     - You should not drive until the DMV says your license is valid.
+  notices: [voter_form]
   bring: your name, birth date and license number, if you know it.
   ask: for each hold, which county it is from, and what it takes to clear it.
   tasks:
@@ -38,13 +40,13 @@
     - That form is only about fines and costs. It does not end any other kind of hold. Ask the DMV what those need.
     - Talk to a lawyer before you go to the courthouse or pay an old ticket.
   bring: your list of holds, and proof of income.
-  ask: if there is an order for your arrest, and which hold to fix first.
+  ask: the lawyer if there is an order for your arrest, and which hold to fix first.
   tasks:
     - {text: "Ask a legal aid group to look at your holds", how: call}
     - {text: "Fill out the form for each county, if the lawyer agrees", day: 14}
     - {text: "Ask the DMV what is left to do", how: call, day: 35}
   resources:
-    - {type: legal_aid, with_words: [license, low income]}
+    - {type: legal_aid, with_words: [license, low income], without_words: ["clinic (expunction"]}
   fallback_line: legal_aid
   source_url: https://www.ncdot.gov/dmv/license-id/driver-licenses/Pages/settlement-suspended-driver-license-non-payment.aspx
   reviewed_on: 2027-01-10
@@ -60,6 +62,7 @@
   description:
     - With Medicaid, rides to covered health care are free. These rides cannot be used for other trips.
     - Book at least two days ahead. Social services (DSS) may need 3 to 5 business days.
+  notices: [voter_form]
   bring: your Medicaid number, and the date and address of the visit.
   ask: who books your rides, and how to get home after.
   tasks:
@@ -89,7 +92,7 @@
   reviewed_on: 2027-01-10
 
 - key: get_drivers_license
-  when: [needs_transportation, not has_drivers_license]
+  when: [needs_transportation, not has_drivers_license, incarceration or not documents_unknown]
   priority: low
   category: transportation
   phase: m6

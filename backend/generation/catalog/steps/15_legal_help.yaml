@@ -15,7 +15,7 @@
     - {text: "List each legal problem and any date that goes with it"}
     - {text: "Call Legal Aid at {legal_aid}", how: call, day: 1}
   resources:
-    - {type: legal_aid, with_words: [low income, "veterans; civil"], without_words: [license]}
+    - {type: legal_aid, with_words: [low income, "veterans; civil"], without_words: [license, "(expunction"]}
   fallback_line: legal_aid
   source_url: https://legalaidnc.org/resource/page/7
   reviewed_on: 2027-01-10
@@ -58,6 +58,7 @@
     - >-
       A Certificate of Relief does not clear anything. It is for some lower-level records, and the
       wait is 12 months after the sentence and all supervision end. Ask what it could do for {you}.
+    - Anyone who is not a U.S. citizen should tell the lawyer, and ask how filing could affect immigration.
   bring: your record, and the date your sentence ends or ended.
   ask: about both kinds of help, any fees, and if it is better to wait.
   tasks:

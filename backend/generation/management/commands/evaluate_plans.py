@@ -68,7 +68,7 @@ class Command(BaseCommand):
     ) -> bool:
         """Returns whether a plan was made without a violation."""
         try:
-            result = evaluate(answers, today, model)
+            result = evaluate_persona(answers, today, model)
         except GenerationError as error:
             self.stdout.write(f"{name:<9}failed: {error.code}")
             return False
@@ -105,7 +105,7 @@ class Command(BaseCommand):
     def write_coverage(self, personas: list[AssessmentAnswers], today: date) -> None:
         results_by_county = {
             county: [
-                evaluate(replace(answers, county=county), today, CatalogPlanModel())
+                evaluate_persona(replace(answers, county=county), today, CatalogPlanModel())
                 for answers in personas
             ]
             for county in COUNTIES
@@ -116,7 +116,7 @@ class Command(BaseCommand):
         self.stdout.write(f"{'All counties':<14}{format_linked_share(all_results)}")
 
 
-def evaluate(answers: AssessmentAnswers, today: date, model: PlanModel) -> PlanEvaluation:
+def evaluate_persona(answers: AssessmentAnswers, today: date, model: PlanModel) -> PlanEvaluation:
     timeout_seconds = GENERATION_TIMEOUT.total_seconds()
     return evaluate_plan(answers=answers, today=today, model=model, timeout_seconds=timeout_seconds)
 
