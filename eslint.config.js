@@ -18,7 +18,7 @@ const restrictImports = (directories, upperLayers) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: ['dev', 'test', ...upperLayers].map((layer) => `**/${layer}/**`) },
+      { patterns: ['dev', 'test', '@test', ...upperLayers].map((layer) => `**/${layer}/**`) },
     ],
   },
 });
@@ -26,6 +26,10 @@ const restrictImports = (directories, upperLayers) => ({
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'backend', 'mobile/src/api/generated'] },
   expoConfig,
+  {
+    files: ['mobile/**'],
+    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
+  },
   { files: ['**/*.{js,mjs}', 'e2e/**'], languageOptions: { globals: globals.node } },
   { files: ['mobile/jest.setup.js'], languageOptions: { globals: globals.jest } },
   {
@@ -43,6 +47,6 @@ module.exports = defineConfig([
     },
   },
   restrictImports(['index.ts', 'src/**'], []),
-  restrictImports(['src/{api,auth,components,sync}/**'], ['screens']),
+  restrictImports(['src/{api,auth,components,hooks,reminders,sync}/**'], ['screens']),
   restrictImports(['src/{device,domain,storage}/**'], ['screens', 'auth', 'sync']),
 ]);
