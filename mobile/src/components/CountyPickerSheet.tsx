@@ -8,6 +8,7 @@ import { useAppTheme } from '@/theme/useAppTheme';
 
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { Illustration } from './illustrations/Illustration';
 import { ScalePressable } from './ScalePressable';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -67,7 +68,7 @@ function CountyList({ value, onSelect, header }: CountyListProps): ReactElement 
         }
         ListEmptyComponent={
           <EmptyState
-            icon="map-search-outline"
+            illustration={<Illustration name="search" width={160} />}
             title={t('county.noMatchTitle')}
             message={t('county.noMatchMessage')}
           />

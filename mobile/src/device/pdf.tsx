@@ -52,7 +52,7 @@ function WebViewPreview({ html, label }: PdfPreviewProps): ReactElement {
     <WebView
       aria-label={label}
       source={{ html }}
-      originWhitelist={['about:*']}
+      originWhitelist={['*']}
       javaScriptEnabled={false}
       dataDetectorTypes={['none']}
       cacheEnabled={false}

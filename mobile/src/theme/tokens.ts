@@ -17,7 +17,6 @@ export const sizes = {
   control: 52,
   row: 56,
   tabBar: 64,
-  maxContentWidth: 640,
 } as const;
 
 export const motion = {

@@ -35,7 +35,7 @@ function renderFirstStep(step: Step, context: DocumentContext): Markup {
   const contact = contacts.find(({ phone }) => phone) ?? contacts[0];
   return markup`<li class="first-step unbroken">
     ${renderChecklistRow(markup`<b>${step.title}</b>`, step, context)}
-    ${contact && renderContact({ ...contact, hours: null })}
+    ${contact && renderContact({ ...contact, hours: null }, context)}
   </li>`;
 }
 

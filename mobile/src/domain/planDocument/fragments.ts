@@ -21,9 +21,16 @@ export function listContacts(step: Step, { plan }: DocumentContext): Contact[] {
   return step.fallbackLine && !hasPhone ? [...resources, step.fallbackLine] : resources;
 }
 
-export function renderContact({ name, address, phone, website, hours }: Contact): Markup {
-  const details = [address, hours, !phone && website].map((text) => text && markup` · ${text}`);
-  return markup`<p class="contact">${name}${phone && markup` · <b class="phone">${phone}</b>`}${details}</p>`;
+export function renderContact(contact: Contact, { t }: DocumentContext): Markup {
+  const { name, address, phone, website, hours } = contact;
+  const parts = [
+    name,
+    phone && markup`<b>${t('document.call', { phone })}</b>`,
+    address,
+    hours,
+    !phone && website,
+  ];
+  return markup`<p class="contact">${parts.map((part) => part && markup`<span>${part}</span> `)}</p>`;
 }
 
 export function renderChecklistRow(

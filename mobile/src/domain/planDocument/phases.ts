@@ -15,7 +15,7 @@ function renderStep(step: Step, context: DocumentContext): Markup {
     <div class="step-body">
       ${renderParagraphs(step.description)}
       ${tasks.length > 0 && markup`<ul>${tasks}</ul>`}
-      ${listContacts(step, context).map(renderContact)}
+      ${listContacts(step, context).map((contact) => renderContact(contact, context))}
       ${notes.length > 0 && markup`<div class="notes"><b>${context.t('document.notes')}</b>${notes}</div>`}
     </div>
   </article>`;

@@ -17,14 +17,14 @@ h2 { margin: 12pt 0 3pt; padding-bottom: 3pt; border-bottom: 1.5pt solid #0369a1
 h3 { font-size: 13pt; line-height: 1.2; }
 footer { margin-top: 7pt; color: #333; font-size: 9.5pt; }
 .subtitle { margin-top: 3pt; color: #333; }
-.subtitle span { display: inline-block; margin-right: 12pt; }
+.subtitle span, .contact span { display: inline-block; margin-right: 8pt; }
 .summary { padding: 8pt 11pt; border: 0.75pt solid #9cc3da; border-radius: 8pt; background: #f0f8fd; }
 .detail { color: #333; font-size: 10.5pt; }
 .unbroken { break-inside: avoid; page-break-inside: avoid; }
 .phases { break-before: page; page-break-before: always; }
 .row { display: flex; align-items: flex-start; }
 .grow { flex: 1; min-width: 0; margin: 0 8pt; }
-.date, .phone { font-weight: bold; white-space: nowrap; }
+.date { font-weight: bold; white-space: nowrap; }
 .box { flex: none; width: 12pt; height: 12pt; margin-top: 1.5pt; border: 1.25pt solid #111; border-radius: 2pt; font: bold 9pt/9.5pt Arial, sans-serif; text-align: center; }
 .contact { font-size: 10.5pt; }
 .first-step { padding: 3pt 0; }
