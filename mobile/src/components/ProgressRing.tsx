@@ -7,9 +7,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { createStyles } from '@/theme/createStyles';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-import type { ProgressProps } from './ProgressBar';
 import { Text } from './Text';
-import { useProgressAnimation } from './useProgressAnimation';
+import { type ProgressProps, useProgress } from './useProgress';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const DEFAULT_SIZE = 96;
@@ -27,20 +26,12 @@ export function ProgressRing({
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
-  const fraction = useProgressAnimation(percent);
+  const { fraction, accessibilityProps } = useProgress(percent, label);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - fraction.get()),
   }));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label ?? t('progress.label')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.ring, { width: size, height: size }]}
-    >
+    <View {...accessibilityProps} style={[styles.ring, { width: size, height: size }]}>
       <View style={[StyleSheet.absoluteFill, styles.startAtTop]}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={trackColor ?? colors.surface} />

@@ -7,7 +7,7 @@ import { Directory, fileContents } from '@test/fakes/expoFileSystem';
 import { nativeFiles } from './files';
 import { nativePdf } from './pdf';
 
-jest.mock('expo-file-system', () => require('@test/fakes/expoFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/expoFileSystem'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

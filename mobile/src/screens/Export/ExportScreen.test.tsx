@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { installPlanServer } from '@test/fakes/planServer';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { createResource } from '@test/fixtures/resources';
+import { press } from '@test/planScreens';
 import { renderSignedInApp } from '@test/renderApp';
 
 const shelter = createResource({ name: 'Test Shelter', phone: '919-555-0133' });
@@ -23,14 +24,11 @@ const plan = createPlan({
 
 let services: FakeServices;
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
 beforeEach(async () => {
   services = createFakeServices();
   installPlanServer(services.server, [plan]);
   await renderSignedInApp(services);
-  await press(/^Open plan/);
+  await press('button', /^Open plan/);
 });
 
 async function getSharedHtml() {
@@ -39,9 +37,9 @@ async function getSharedHtml() {
 }
 
 test('Export, then Share, shares the title, steps, dates and resource contacts', async () => {
-  await press('Export');
+  await press('button', 'Export');
 
-  await press('Share');
+  await press('button', 'Share');
 
   expect(await getSharedHtml()).toMatch(
     /Plan for J\.D\..*Find a bed.*Mar 14, 2040.*Test Shelter.*919-555-0133/s,
@@ -49,21 +47,21 @@ test('Export, then Share, shares the title, steps, dates and resource contacts',
 });
 
 test('notes are left out by default', async () => {
-  await press('Export');
+  await press('button', 'Export');
 
-  await press('Share');
+  await press('button', 'Share');
 
   expect(await getSharedHtml()).not.toContain('lower bunk');
 });
 
 test('the chosen options apply to the shared document', async () => {
-  await press('Export');
-  await press(/^Choose what to include/);
-  await press(/^Include my notes/, 'switch');
-  await press('Drug and alcohol recovery', 'checkbox');
-  await press('Done');
+  await press('button', 'Export');
+  await press('button', /^Choose what to include/);
+  await press('switch', /^Include my notes/);
+  await press('checkbox', 'Drug and alcohol recovery');
+  await press('button', 'Done');
 
-  await press('Share');
+  await press('button', 'Share');
 
   const html = await getSharedHtml();
   expect(html).toContain('lower bunk');
@@ -71,25 +69,25 @@ test('the chosen options apply to the shared document', async () => {
 });
 
 test("the plan's Share button offers the options before anything is shared", async () => {
-  await press('Share');
+  await press('button', 'Share');
 
   expect(await screen.findByRole('switch', { name: /^Include my notes/ })).toBeOnTheScreen();
   expect(services.pdf.share).not.toHaveBeenCalled();
 });
 
 test('a download is confirmed', async () => {
-  await press('Export');
+  await press('button', 'Export');
 
-  await press('Download');
+  await press('button', 'Download');
 
   expect(await screen.findByText('Your PDF is saved.')).toBeOnTheScreen();
 });
 
 test('a cancelled download shows no message', async () => {
   services.pdf.save.mockResolvedValue(false);
-  await press('Export');
+  await press('button', 'Export');
 
-  await press('Download');
+  await press('button', 'Download');
 
   await waitFor(() => expect(services.pdf.save).toHaveBeenCalled());
   expect(screen.queryByText(/is saved|couldn't save/)).toBeNull();
@@ -97,15 +95,15 @@ test('a cancelled download shows no message', async () => {
 
 test('a failed download is reported', async () => {
   services.pdf.save.mockRejectedValue(new Error('disk full'));
-  await press('Export');
+  await press('button', 'Export');
 
-  await press('Download');
+  await press('button', 'Download');
 
   expect(await screen.findByText(/^We couldn't save the PDF/)).toBeOnTheScreen();
 });
 
 test('offline, Download and Share are disabled with the reason', async () => {
-  await press('Export');
+  await press('button', 'Export');
 
   await act(() => services.network.setOnline(false));
 

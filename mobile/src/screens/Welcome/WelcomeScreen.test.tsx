@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, FakeResponse } from '@test/fakes/server';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { buildProfile, USER_ID } from '@test/profile';
+import { press } from '@test/planScreens';
 import { renderApp, renderSignedInApp } from '@test/renderApp';
 
 const EMAIL = 'user@example.com';
@@ -19,8 +20,6 @@ beforeEach(() => {
   services.server.handle('POST /auth/reset-confirm', () => new FakeResponse(204));
 });
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const fillField = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const findRoleSelect = () => screen.findByText('What brings you here?');
@@ -28,10 +27,10 @@ const getBodies = (route: string) => services.server.getRequests(route).map(({ b
 
 async function submitCredentials(mode: string, email = EMAIL, password = PASSWORD) {
   await renderApp(services);
-  await press(mode, 'tab');
+  await press('tab', mode);
   await fillField('Email', email);
   await fillField('Password', password);
-  await press(mode);
+  await press('button', mode);
 }
 
 describe('sign-up and sign-in', () => {
@@ -68,7 +67,7 @@ describe('sign-up and sign-in', () => {
     await screen.findByText("Can't connect");
     services.network.setOnline(true);
 
-    await press('Retry');
+    await press('button', 'Retry');
 
     expect(await findRoleSelect()).toBeOnTheScreen();
   });
@@ -86,13 +85,13 @@ describe('sign-up and sign-in', () => {
 describe('password reset', () => {
   async function submitCode(code: string) {
     await renderApp(services);
-    await press('Sign in', 'tab');
+    await press('tab', 'Sign in');
     await fillField('Email', EMAIL);
-    await press('Forgot your password?');
-    await press('Send code');
+    await press('button', 'Forgot your password?');
+    await press('button', 'Send code');
     await fillField('Code', code);
     await fillField('New password', PASSWORD);
-    await press('Save and sign in');
+    await press('button', 'Save and sign in');
   }
 
   test('a code typed with spaces resets the password and signs in', async () => {
@@ -127,7 +126,7 @@ describe('password reset', () => {
 test('Continue without a role asks for one', async () => {
   await renderSignedInApp(services);
 
-  await press('Continue');
+  await press('button', 'Continue');
 
   expect(screen.getByText('Pick the one that fits best.')).toBeOnTheScreen();
 });
@@ -136,7 +135,7 @@ describe('Get help now', () => {
   test('each button opens its number, signed out and offline', async () => {
     services.network.setOnline(false);
     await renderApp(services);
-    await press('Get help now');
+    await press('button', 'Get help now');
 
     for (const button of await screen.findAllByRole('button', { name: /^(Call|Text) / })) {
       await fireEvent.press(button);
@@ -158,13 +157,13 @@ describe('Get help now', () => {
     const profileResponse = Promise.withResolvers();
     services.server.handle('GET /profile', () => profileResponse.promise);
     await renderSignedInApp(services);
-    await press('Get help now');
+    await press('button', 'Get help now');
     profileResponse.resolve(buildProfile({ role: null }));
     await waitFor(() =>
       expect(screen.queryByLabelText('Loading', { includeHiddenElements: true })).toBeNull(),
     );
 
-    await press('Back');
+    await press('button', 'Back');
 
     expect(await findRoleSelect()).toBeOnTheScreen();
   });
