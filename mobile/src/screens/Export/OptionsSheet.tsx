@@ -25,7 +25,6 @@ interface OptionsSheetProps {
 export function OptionsSheet({
   steps,
   options,
-  footer,
   onChange,
   ...sheetProps
 }: OptionsSheetProps): ReactElement {
@@ -41,20 +40,7 @@ export function OptionsSheet({
   }
 
   return (
-    <Sheet
-      title={t('options.title')}
-      footer={
-        <>
-          {options.omittedCategories.length > 0 && (
-            <Text variant="secondary" align="center">
-              {t('options.ownWordsWarning')}
-            </Text>
-          )}
-          {footer}
-        </>
-      }
-      {...sheetProps}
-    >
+    <Sheet title={t('options.title')} {...sheetProps}>
       <RowGroup>
         <SwitchRow
           label={t('options.notes')}
@@ -66,6 +52,7 @@ export function OptionsSheet({
       <View style={styles.explanation}>
         <Text variant="heading">{t('options.topics')}</Text>
         <Text variant="secondary">{t('options.topicsDescription')}</Text>
+        <Text variant="label">{t('options.ownWordsWarning')}</Text>
       </View>
       <RowGroup>
         {categories.map((category) => (
