@@ -296,6 +296,18 @@ describe('a draft', () => {
     expect(drafts).toMatchObject({ body: [{ id: 'draft', ...content }] });
   });
 
+  test('is sent within a second although the user keeps changing it', async () => {
+    const { queue, server } = await startSync([]);
+    server.handle('PUT /drafts/:id', ({ params, body }) => ({ id: params.id, ...body }));
+
+    queue.enqueue(draftSave);
+    await advanceTime(500);
+    queue.enqueue(draftSave);
+    await advanceTime(500);
+
+    expect(server.getRequests('PUT /drafts')).toHaveLength(1);
+  });
+
   test('is never sent if it is deleted first', async () => {
     const { queue, server } = await startSync([]);
     server.handle('DELETE /drafts/:id', () => new FakeResponse(204));
