@@ -4,28 +4,34 @@ import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from './environment';
 
-const LARGE_PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 568 };
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
 // The last variant is the default configuration, so the page is left as it was found.
 const VARIANTS = [
-  { name: 'small-dark', viewport: SMALL_PHONE, colorScheme: 'dark', textScale: 1 },
-  { name: 'small', viewport: SMALL_PHONE, colorScheme: 'light', textScale: 1 },
-  { name: 'large-text', viewport: LARGE_PHONE, colorScheme: 'light', textScale: 2 },
-  { name: 'dark', viewport: LARGE_PHONE, colorScheme: 'dark', textScale: 1 },
-  { name: 'light', viewport: LARGE_PHONE, colorScheme: 'light', textScale: 1 },
+  { name: 'small-dark', ...SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
+  { name: 'small', ...SMALL_PHONE, colorScheme: 'light', fontScale: 1 },
+  { name: 'large-text', ...LARGE_PHONE, colorScheme: 'light', fontScale: 2 },
+  { name: 'dark', ...LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
+  { name: 'light', ...LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
 ] as const;
 
 const AUDITED_VARIANTS = ['dark', 'light'];
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const LAYOUT_DELAY_MS = 350;
 
-/** Scales text as a phone's text-size setting does. Icons and tab labels do not scale. */
-function scaleText(scale: number) {
+/** Reports `previewFontScale` to the app, whose layouts depend on it. */
+function setFontScale(previewFontScale: number) {
+  Object.assign(window, { previewFontScale }).dispatchEvent(new Event('fontscalechange'));
+}
+
+/** Returns CSS that scales text as a phone does. Icons and text with a capped scale are skipped. */
+function createTextScaleRules(scale: number) {
+  const cappedSelector = '[data-testid="tab-bar"], [role="progressbar"]';
   const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
   const rules = elements.map((element, index) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    if (/icon/i.test(fontFamily) || element.closest('[data-testid="tab-bar"]')) return '';
+    if (/icon/i.test(fontFamily) || element.closest(cappedSelector)) return '';
     element.dataset.scaledText = String(index);
     return `[data-scaled-text="${index}"] {
       font-size: calc(${fontSize} * ${scale}) !important;
@@ -38,14 +44,19 @@ function scaleText(scale: number) {
 /** Saves screenshots/VARIANT/NAME.png for each variant, and checks WCAG 2.2 AA with axe. */
 export async function captureScreen(page: Page, name: string) {
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
+  const devTools = await page.context().newCDPSession(page);
   for (const variant of VARIANTS) {
     if (variant.name !== 'light' && selectedNames?.includes(variant.name) === false) continue;
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await page.evaluate(setFontScale, variant.fontScale);
     const styleTag =
-      variant.textScale === 1
+      variant.fontScale === 1
         ? null
-        : await page.addStyleTag({ content: await page.evaluate(scaleText, variant.textScale) });
+        : await page.addStyleTag({
+            content: await page.evaluate(createTextScaleRules, variant.fontScale),
+          });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({
       path: join(ROOT_DIRECTORY, 'screenshots', variant.name, `${name}.png`),

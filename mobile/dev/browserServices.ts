@@ -12,6 +12,7 @@ import { browserNotifications } from './browserNotifications';
 import { browserPdf } from './browserPdf';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserStore } from './browserStore';
+import { browserTextSize } from './browserTextSize';
 
 declare global {
   interface Window {
@@ -48,5 +49,6 @@ export function createBrowserServices(): DeviceServices {
       openSocket: (url) => new WebSocket(url),
     },
     splashScreen: { preventAutoHide: doNothing, hide: doNothing },
+    textSize: browserTextSize,
   };
 }

@@ -43,5 +43,6 @@ export function createFakeServices(profileOverrides: Partial<Profile> = {}) {
     secureStore: createFakeStore(),
     server,
     splashScreen: { preventAutoHide: jest.fn(), hide: jest.fn() },
+    textSize: { getFontScale: () => 1, subscribe: () => () => undefined },
   } satisfies DeviceServices;
 }

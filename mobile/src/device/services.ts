@@ -15,6 +15,7 @@ import { type PhotoPicker, nativePhotoPicker } from './photoPicker';
 import { nativeSecureStore, type SecureStore } from './secureStore';
 import { createNativeServer, type Server } from './server';
 import { nativeSplashScreen, type SplashScreen } from './splashScreen';
+import { nativeTextSize, type TextSize } from './textSize';
 
 /** Everything that the app needs from the phone. The entry point supplies the implementations. */
 export interface DeviceServices {
@@ -35,6 +36,7 @@ export interface DeviceServices {
   secureStore: SecureStore;
   server: Server;
   splashScreen: SplashScreen;
+  textSize: TextSize;
 }
 
 export function createDeviceServices(): DeviceServices {
@@ -56,5 +58,6 @@ export function createDeviceServices(): DeviceServices {
     secureStore: nativeSecureStore,
     server: createNativeServer(),
     splashScreen: nativeSplashScreen,
+    textSize: nativeTextSize,
   };
 }

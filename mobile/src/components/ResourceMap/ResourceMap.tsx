@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { County } from '@/api/generated/schema';
 import { useDevice } from '@/device/DeviceContext';
@@ -9,6 +9,7 @@ import type { MapCamera, MapPin } from '@/device/mapView';
 import { getCountyBounds } from '@/domain/countyOutlines';
 import type { Coordinates } from '@/domain/distance';
 import { darkMapColors, lightMapColors } from '@/theme/mapColors';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { Button } from '../Button';
@@ -44,7 +45,7 @@ export function ResourceMap({
   const { t } = useTranslation(['map', 'common']);
   const { MapView } = useDevice();
   const { dark } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const styles = useStyles();
   const [status, setStatus] = useState<'loading' | 'rendered' | 'failed'>('loading');
   const cameraRef = useRef<MapCamera>(null);

@@ -8,6 +8,7 @@ import { HelpButton } from '@/components/HelpButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { CredentialsForm } from './CredentialsForm';
@@ -20,7 +21,8 @@ const MIN_ILLUSTRATED_HEIGHT = 760;
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const session = useSessionState();
   const hasExpired = session.status === 'signedOut' && session.hasExpired;
   const deletion = session.status === 'signedOut' ? session.deletion : undefined;
