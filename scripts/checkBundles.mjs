@@ -1,5 +1,5 @@
 // Checks the output of `expo export --source-maps` for iOS and Android.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from './processes.mjs';
@@ -8,6 +8,17 @@ const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'mobile/dist');
 const REQUIRED_SOURCE_PATTERN = /src\/device\/services\.ts$/;
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/?(mobile\/)?(dev|test)\/|\.test\.tsx?$|node_modules\/react-native-web\//;
+const MAX_BYTE_COUNT = 8_000_000;
+
+/** Returns the size of the platform's bytecode and assets, without the map page. */
+function countBytes(platform) {
+  const metadata = JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
+  const { bundle, assets } = metadata.fileMetadata[platform];
+  const assetPaths = assets.filter(({ ext }) => ext !== 'html').map(({ path }) => path);
+  return [bundle, ...new Set(assetPaths)]
+    .map((path) => statSync(join(OUTPUT_DIRECTORY, path)).size)
+    .reduce((total, size) => total + size);
+}
 
 for (const platform of ['ios', 'android']) {
   const directory = join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
@@ -22,5 +33,13 @@ for (const platform of ['ios', 'android']) {
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
+  const byteCount = countBytes(platform);
+  if (byteCount > MAX_BYTE_COUNT) {
+    throw new Error(
+      `The ${platform} bundle has ${byteCount} bytes; the limit is ${MAX_BYTE_COUNT}`,
+    );
+  }
+  console.log(
+    `${platform}: ${byteCount} bytes, ${sources.length} modules, none from dev/ or test/`,
+  );
 }
