@@ -5,7 +5,6 @@ import { openTab, setOnline, signIn } from '../support/app';
 import { captureScreen } from '../support/capture';
 import {
   DANVILLE_VIRGINIA,
-  getResourceRows,
   grantLocation,
   openDirectory,
   pickCounty,
@@ -77,7 +76,7 @@ test('resource detail', async ({ page }) => {
   await signIn(page, user);
   await openTab(page, 'Directory');
   await searchDirectory(page, 'ncworks');
-  await getResourceRows(page).first().click();
+  await pressButton(page, /^NCWorks/);
   await captureWhenVisible(page, 'Tap to call', 'resource-detail');
   await pressButton(page, 'Add to plan');
   await captureWhenVisible(page, 'Best fit', 'resource-add-to-plan');

@@ -72,7 +72,7 @@ test('after an offline restart, the saved copy can be searched and opened', asyn
 
   await expect(page.getByText('Saved copy')).toBeVisible();
   await searchDirectory(page, 'probation');
-  await getResourceRows(page).first().click();
+  await page.getByRole('button', { name: /^Wake County Probation/ }).click();
 
   await expect(page.getByRole('heading', { name: /Probation and Parole Office/ })).toBeVisible();
 });

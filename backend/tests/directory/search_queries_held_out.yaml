@@ -1,5 +1,5 @@
-# Model-written after the last change to the synonyms. Do not tune on these: they estimate how
-# well the search handles wording that it has not seen.
+# Model-written. Do not tune on these: they estimate how well the search handles unseen wording.
+# The one exception is the suicide phrase, which is in the synonyms for safety.
 been sleeping in the park: [emergency_shelter, coordinated_entry, homeless_services]
 sheltor for me and my daughter: [emergency_shelter, coordinated_entry]
 getting put out friday: [emergency_shelter, coordinated_entry, emergency_assistance, legal_aid]
