@@ -13,7 +13,12 @@ from generation.step_selection import (
     rank_by_priority,
 )
 from generation.text_filter import filter_sentences, filter_title
-from generation.wording import build_summary, get_default_introduction, get_default_title
+from generation.wording import (
+    NOTE_LABEL,
+    build_summary,
+    get_default_introduction,
+    get_default_title,
+)
 from plans.models import MAX_STEP_RESOURCE_COUNT, FailureCode, Phase, StepKind
 from plans.scheduler import PHASE_DAY_RANGES
 
@@ -92,7 +97,7 @@ def apply_choice(
         category=step.entry.category,
     )
     if note:
-        step = replace(step, description=f"{note}\n\n{step.description}")
+        step = replace(step, description=f"{NOTE_LABEL} {note}\n\n{step.description}")
     return step
 
 

@@ -141,6 +141,7 @@ def test_reporting_comes_first_on_release_day_or_today(name):
     [
         ("P01", "confirm_reporting_instructions", date(2027, 1, 11)),
         ("P01", "find_shelter", date(2027, 1, 11)),
+        ("P01", "get_naloxone", date(2027, 1, 11)),
         ("P03", "contact_transition_office", TODAY),
         ("P03", "finish_capstone", date(2027, 2, 9)),
         ("P03", "file_bdd_claim", date(2027, 3, 11)),

@@ -5,6 +5,7 @@ import pytest
 from generation.errors import GenerationError
 from generation.evaluation.rules import find_violations, get_plan_text
 from generation.plan_model import StepChoice
+from generation.wording import NOTE_LABEL
 from plans.models import Phase
 from tests.factories import ResourceFactory
 from tests.generation.plans import (
@@ -96,10 +97,10 @@ def test_legal_step_ignores_the_day_and_the_note():
     assert get_step(key, day=2, note="No rush on this one.") == get_step(key)
 
 
-def test_plain_note_opens_the_description():
+def test_plain_note_opens_the_description_with_a_label():
     note = "You want steady work, so this is a good start."
 
-    assert get_step(note=note).description.startswith(f"{note}\n\n")
+    assert get_step(note=note).description.startswith(f"{NOTE_LABEL} {note}\n\n")
 
 
 @pytest.mark.parametrize(
@@ -144,13 +145,13 @@ def test_plain_note_opens_the_description():
 def test_unsafe_sentence_is_dropped_from_a_note(sentence):
     description = get_step(note=f"Good luck. {sentence}").description
 
-    assert description == f"Good luck.\n\n{get_step().description}"
+    assert description == f"{NOTE_LABEL} Good luck.\n\n{get_step().description}"
 
 
 def test_note_may_use_a_name_from_its_step_or_the_county():
     note = "You want work in Wake County, and NCWorks is a good start."
 
-    assert get_step(note=note).description.startswith(note)
+    assert note in get_step(note=note).description
 
 
 def test_note_copied_to_several_steps_is_dropped():

@@ -15,7 +15,7 @@
   tasks:
     - {text: "Ask staff for a naloxone kit on the way out", when: [first_day_ahead]}
     - {text: "Get naloxone from a pharmacy, health department or syringe program", how: errand, by: either}
-    - {text: "Show one other person where the kit is", by: either, day: 1}
+    - {text: "Show one other person where the kit is", by: either}
   resources: [health_department, harm_reduction]
   source_url: https://www.morepowerfulnc.org/get-help/naloxone-101/
   reviewed_on: 2027-01-10
@@ -139,7 +139,7 @@
   ask: if someone you trust will be the first person you call on a hard day.
   tasks:
     - {text: "Write 911, 988 and 211 on a card", by: either}
-    - {text: "Add the number of one person you trust", by: either, day: 1}
+    - {text: "Add the number of one person you trust", by: either}
   fallback_line: crisis
   source_url: https://www.ncdhhs.gov/divisions/mental-health-developmental-disabilities-and-substance-use-services/crisis-services
   reviewed_on: 2027-01-10

@@ -145,7 +145,8 @@
   title: Choose health coverage for when TRICARE ends
   description:
     - TRICARE ends when you separate. Only some people get 180 more days, so ask.
-    - There is a bridge plan called CHCBP. You must buy it within 60 days of losing TRICARE. The date shown counts from separation. Past it? Call today.
+    - There is a bridge plan called CHCBP. You must buy it within 60 days of losing TRICARE. Past the date? Call today.
+    - {when: [not deadline_passed], text: "The date shown counts from separation."}
     - Retired, or in the Guard or Reserve? Ask which rules apply.
   notices: [passed_deadline]
   bring: your separation papers, and the names of family on your plan.
@@ -197,7 +198,7 @@
   title: Decide on life insurance (VGLI)
   description:
     - Your military life insurance (SGLI) lasts 120 days after you separate. You can apply for VGLI to replace it.
-    - Apply within 240 days and there are no health questions. The last chance is one year and 120 days. Past the date shown? Call today.
+    - Apply within 240 days and there are no health questions. The last chance is one year and 120 days. Past day 240? Call today.
   notices: [passed_deadline]
   bring: your DD-214 and your SGLI amount.
   ask: what VGLI costs at your age.
