@@ -16,7 +16,7 @@
   tasks:
     - {text: "Ask the facility case manager to call the VA housing line with {you}", how: staff, when: [incarceration, before_release]}
     - {text: "Call the VA housing line at {homeless_veterans}", how: anytime_call, by: either}
-    - {text: "Write down who will follow up, and when", by: either}
+    - {text: "Write down who will follow up, and when", by: either, when: [before_release]}
     - {text: "Call the SSVF or other housing program that VA names", how: call, by: either, day: 1}
   resources: [veteran_housing]
   fallback_line: homeless_veterans

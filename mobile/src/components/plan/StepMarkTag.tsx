@@ -9,8 +9,9 @@ import { Tag } from '../Tag';
 const ICONS = { safety: 'shield-outline', legal: 'gavel', deadline: 'timer-sand' } as const;
 
 function getStepMark({ kind, isDeadline }: Step): keyof typeof ICONS | null {
-  if (kind !== 'routine') return kind;
-  return isDeadline ? 'deadline' : null;
+  // A deadline's date can lie months past the phase that lists it, and the mark explains why.
+  if (isDeadline) return 'deadline';
+  return kind === 'routine' ? null : kind;
 }
 
 export function formatStepMark(t: TFunction<'plan'>, step: Step): string | null {

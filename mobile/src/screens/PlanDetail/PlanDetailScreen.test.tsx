@@ -54,6 +54,12 @@ test.each([
   expect(screen.getByText(/not legal or medical advice/)).toBeOnTheScreen();
 });
 
+test('a legal step with a deadline is marked as a deadline', async () => {
+  await renderPlan({ steps: [createStep({ kind: 'legal', isDeadline: true })] });
+
+  expect(screen.getByText('Deadline')).toBeOnTheScreen();
+});
+
 test('a military plan says separation and never release', async () => {
   await renderPlan({ transitionType: 'military', steps: [createStep({ isBeforeRelease: true })] });
   expect(screen.getByRole('heading', { name: 'Before separation' })).toBeOnTheScreen();

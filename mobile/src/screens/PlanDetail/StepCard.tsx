@@ -63,7 +63,7 @@ export const StepCard = memo(function StepCard({
   const linkedResources = getLinkedResources({ resources }, step);
   const [introduction] = splitParagraphs(step.description);
   // The legal mark already names that category.
-  const hasCategoryTag = step.kind !== 'legal' || step.category !== 'legal';
+  const hasCategoryTag = step.isDeadline || step.kind !== 'legal' || step.category !== 'legal';
   return (
     <Card style={styles.stepCard}>
       <Checkbox
