@@ -5,6 +5,7 @@ import { openTab, setOnline, signIn } from '../support/app';
 import { captureScreen } from '../support/capture';
 import {
   DANVILLE_VIRGINIA,
+  getResourceRows,
   grantLocation,
   openDirectory,
   pickCounty,
@@ -26,7 +27,8 @@ test('list, search and map', async ({ page }) => {
   await openDirectory(page);
   await captureWhenVisible(page, /places in Wake/, 'directory-list');
   await searchDirectory(page, 'a place to sleep');
-  await captureWhenVisible(page, /^Homeless Help Line/, 'directory-search');
+  await expect(getResourceRows(page).first()).toContainText('Homeless Help Line');
+  await captureScreen(page, 'directory-search');
   await searchDirectory(page, 'zzzz');
   await captureWhenVisible(page, 'No matches', 'directory-no-matches');
   await pressButton(page, 'Clear all');

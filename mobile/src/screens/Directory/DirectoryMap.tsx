@@ -22,6 +22,7 @@ import { useStyles } from './styles';
 import type { Directory } from './types';
 
 const MIN_WINDOW_HEIGHT_FOR_TWO_CHIP_ROWS = 720;
+const CONTROL_ROW_HEIGHT = 64;
 const SHEET_HEADER_HEIGHT = 76;
 const MIDDLE_STOP_INDEX = 1;
 const MIDDLE_STOP_RATIO = 0.38;
@@ -44,9 +45,11 @@ export function DirectoryMap({ directory, onShowList }: DirectoryMapProps): Reac
   const { t } = useTranslation('directory');
   const styles = useStyles();
   const insets = useScreenInsets();
-  const hasTwoChipRows = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_TWO_CHIP_ROWS;
-  const [areaHeight, setAreaHeight] = useState(0);
-  const [chipsHeight, setChipsHeight] = useState(0);
+  const windowHeight = useWindowDimensions().height;
+  const hasTwoChipRows = windowHeight >= MIN_WINDOW_HEIGHT_FOR_TWO_CHIP_ROWS;
+  // The map frames the county before the first layout event, so both start from an estimate.
+  const [areaHeight, setAreaHeight] = useState(windowHeight - insets.top - CONTROL_ROW_HEIGHT);
+  const [chipsHeight, setChipsHeight] = useState(CONTROL_ROW_HEIGHT * (hasTwoChipRows ? 2 : 1));
   const [stopIndex, setStopIndex] = useState(MIDDLE_STOP_INDEX);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const { county, filters, onChangeFilters, query, selection } = directory;
