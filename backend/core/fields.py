@@ -1,8 +1,8 @@
 """Model fields stored as Fernet tokens. They cannot be filtered or ordered in SQL."""
 
-import json
 from typing import TYPE_CHECKING, Any
 
+import orjson
 from django.db import models
 
 from core.encryption import get_cipher
@@ -31,7 +31,7 @@ class EncryptedJsonField(_JsonField):
         return "TextField"
 
     def get_prep_value(self, value: Any) -> str:
-        return get_cipher().encrypt(json.dumps(value).encode()).decode()
+        return get_cipher().encrypt(orjson.dumps(value)).decode()
 
     def from_db_value(self, value: str | None, *args: Any) -> Any:
-        return None if value is None else json.loads(get_cipher().decrypt(value))
+        return None if value is None else orjson.loads(get_cipher().decrypt(value))

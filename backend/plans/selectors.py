@@ -80,8 +80,8 @@ def _build_list_item(
     if status == PlanStatus.GENERATING and row["generation_deadline"] <= timezone.now():
         status, failure_code = PlanStatus.FAILED, FailureCode.TIMEOUT
     return {
-        "id": str(row["id"]),
-        "assessmentId": str(row["assessment_id"]),
+        "id": row["id"],
+        "assessmentId": row["assessment_id"],
         "revision": row["revision"],
         "subjectLabel": row["subject_label"] or None,
         "title": row["title"],
@@ -96,7 +96,7 @@ def _build_list_item(
             done_step_count=step_count - len(open_step_due_dates), step_count=step_count
         ),
         "stepCount": step_count,
-        "openStepDueDates": [due_date.isoformat() for due_date in sorted(open_step_due_dates)],
+        "openStepDueDates": sorted(open_step_due_dates),
     }
 
 
@@ -128,7 +128,7 @@ def _group_tasks_by_step_id(*, plan_id: UUID) -> defaultdict[UUID, list[JsonObje
     tasks_by_step_id = defaultdict(list)
     for task_id, step_id, title, due_date, done in _TASK_ROWS.filter(step__plan_id=plan_id):
         tasks_by_step_id[step_id].append(
-            {"id": str(task_id), "title": title, "dueDate": due_date.isoformat(), "done": done}
+            {"id": task_id, "title": title, "dueDate": due_date, "done": done}
         )
     return tasks_by_step_id
 
@@ -136,15 +136,15 @@ def _group_tasks_by_step_id(*, plan_id: UUID) -> defaultdict[UUID, list[JsonObje
 def _build_step(*, row: Mapping[str, Any], plan_id: UUID, tasks: list[JsonObject]) -> JsonObject:
     catalog_entry = row["catalog_entry"]
     return {
-        "id": str(row["id"]),
-        "planId": str(plan_id),
+        "id": row["id"],
+        "planId": plan_id,
         "phase": row["phase"],
         "order": row["order"],
         "kind": row["kind"],
         "category": row["category"],
         "title": row["title"],
         "description": row["description"],
-        "dueDate": row["due_date"].isoformat(),
+        "dueDate": row["due_date"],
         "isDeadline": row["is_deadline"],
         "isBeforeRelease": row["is_before_release"],
         "done": row["done"],

@@ -137,8 +137,8 @@ PLAN_MODEL_MAX_PROMPT_TOKENS = env.int("PLAN_MODEL_MAX_PROMPT_TOKENS", default=6
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthLimitedJsonParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.OrjsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["core.renderers.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "core.openapi.ErrorAwareAutoSchema",
     "EXCEPTION_HANDLER": "core.errors.handle_exception",
     "URL_FORMAT_OVERRIDE": None,

@@ -26,3 +26,15 @@ def test_unchanged_resource_returns_304(client):
     etag = client.get("/profile")["ETag"]
 
     assert client.get("/profile", HTTP_IF_NONE_MATCH=etag).status_code == 304
+
+
+def test_unpaired_surrogate_returns_400(client):
+    response = client.put("/profile", '{"role": "\\ud800"}', content_type="application/json")
+
+    assert response.status_code == 400
+
+
+def test_deeply_nested_field_value_returns_400(client):
+    body = '{"role": ' + "[" * 1000 + "]" * 1000 + "}"
+
+    assert client.put("/profile", body, content_type="application/json").status_code == 400
