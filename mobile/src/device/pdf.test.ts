@@ -13,15 +13,19 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const document = { name: 'plan.pdf', html: '<h1>Plan</h1>' };
-const PDF_CONTENT = '%PDF';
+const PDF_CONTENT = Uint8Array.from(Buffer.from('%PDF'));
+const PRINT_RESULT = {
+  uri: 'file:///cache/Print/1.pdf',
+  numberOfPages: 1,
+  base64: Buffer.from(PDF_CONTENT).toString('base64'),
+};
 
 beforeEach(() => {
   fileContents.clear();
   Directory.pickDirectoryAsync.mockResolvedValue(new Directory('file:///documents'));
   jest.mocked(printToFileAsync).mockImplementation(async () => {
-    const uri = 'file:///cache/Print/1.pdf';
-    fileContents.set(uri, PDF_CONTENT);
-    return { uri, numberOfPages: 1 };
+    fileContents.set(PRINT_RESULT.uri, PDF_CONTENT);
+    return PRINT_RESULT;
   });
 });
 
@@ -57,12 +61,28 @@ test('removeTemporaryFiles leaves no file after a share', async () => {
 test('the page is US Letter with the margins that iOS needs', async () => {
   await nativePdf.share(document);
 
-  expect(printToFileAsync).toHaveBeenLastCalledWith({
-    html: document.html,
-    width: 612,
-    height: 792,
-    margins: { top: 46, right: 46, bottom: 46, left: 46 },
-  });
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      html: document.html,
+      width: 612,
+      height: 792,
+      margins: { top: 46, right: 46, bottom: 46, left: 46 },
+    }),
+  );
+});
+
+test('the printed text does not follow the system font size', async () => {
+  await nativePdf.share(document);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
+test('a PDF is saved although the printed file is inaccessible', async () => {
+  jest.mocked(printToFileAsync).mockResolvedValueOnce(PRINT_RESULT);
+
+  await nativePdf.save(document);
+
+  expect(fileContents.get('file:///documents/plan.pdf')).toEqual(PDF_CONTENT);
 });
 
 test('saving twice writes two files and no temporary one', async () => {

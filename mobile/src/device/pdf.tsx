@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import type { ComponentType, ReactElement } from 'react';
@@ -38,19 +39,25 @@ const MARGINS = {
 };
 
 async function renderPdf({ name, html }: PdfDocument): Promise<OutgoingFile> {
-  const { uri } = await printToFileAsync({ html, ...US_LETTER_POINTS, margins: MARGINS });
+  const { uri, base64 } = await printToFileAsync({
+    html,
+    ...US_LETTER_POINTS,
+    margins: MARGINS,
+    // Android's WebView would otherwise scale the printed text by the system font size.
+    textZoom: 100,
+    // In Expo Go on Android, `uri` lies outside the directories that the app may access.
+    base64: true,
+  });
   const printedFile = new File(uri);
-  try {
-    return { name, mimeType: 'application/pdf', content: await printedFile.bytes() };
-  } finally {
-    printedFile.delete();
-  }
+  if (printedFile.exists) printedFile.delete();
+  if (!base64) throw new Error('printToFileAsync returned no base64 content');
+  return { name, mimeType: 'application/pdf', content: new Uint8Array(toByteArray(base64)) };
 }
 
 function WebViewPreview({ html, label }: PdfPreviewProps): ReactElement {
   return (
     <WebView
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}

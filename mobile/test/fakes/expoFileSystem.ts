@@ -19,6 +19,10 @@ export class File {
     return this.uri.split('/').at(-1);
   }
 
+  get exists() {
+    return fileContents.has(this.uri);
+  }
+
   create() {
     if (fileContents.has(this.uri)) throw new Error(`${this.uri} already exists`);
     fileContents.set(this.uri, '');
