@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface Network {
   /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */
@@ -10,6 +11,16 @@ export const nativeNetwork: Network = {
     // The default reachability check polls a Google host. A failed API request tells us the same.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     // isConnected is null until the platform has answered.
-    return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+    const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    // iOS does not report a change that happened while the app was suspended.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void NetInfo.refresh();
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
   },
 };
