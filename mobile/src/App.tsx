@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { SessionContext } from '@/auth/SessionContext';
 import { SessionManager } from '@/auth/sessionManager';
+import { OverlayQueueProvider } from '@/components/OverlayQueue';
 import { ToastProvider } from '@/components/Toast';
 import { DeviceContext } from '@/device/DeviceContext';
 import type { DeviceServices } from '@/device/services';
@@ -32,7 +33,9 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
               <ThemeProvider>
                 <ToastProvider>
                   <StatusBar style="auto" />
-                  <RootNavigator />
+                  <OverlayQueueProvider>
+                    <RootNavigator />
+                  </OverlayQueueProvider>
                 </ToastProvider>
               </ThemeProvider>
             </I18nextProvider>

@@ -17,7 +17,7 @@ export async function press(role: string, name: string | RegExp) {
 
 export async function chooseDate(label: RegExp, date: string) {
   await press('button', label);
-  await fireEvent.changeText(screen.getByLabelText('Date'), date);
+  await fireEvent.changeText(await screen.findByLabelText('Date'), date);
   await press('button', 'Done');
 }
 

@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme/createStyles';
 import { motion, spacing } from '@/theme/tokens';
 
+import { OverlayQueueProvider, useIsOverlayPresented } from './OverlayQueue';
+
 const ENTRANCE_DISTANCES = { bottom: 240, center: 18 } as const;
 
 interface OverlayProps {
@@ -24,11 +26,12 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/**
- * A modal panel over a scrim. It has no exit animation, because iOS cannot present one modal while
- * another is being dismissed, and a menu often opens a dialog.
- */
-export function Overlay({
+/** A modal panel over a scrim. It has no exit animation, which would delay the next overlay. */
+export function Overlay(props: OverlayProps): ReactElement | null {
+  return useIsOverlayPresented() ? <OverlayModal {...props} /> : null;
+}
+
+function OverlayModal({
   label,
   placement,
   onClose,
@@ -66,7 +69,7 @@ export function Overlay({
           onAccessibilityEscape={onClose}
           style={[styles.panel, panelStyle, entranceStyle]}
         >
-          {children}
+          <OverlayQueueProvider>{children}</OverlayQueueProvider>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -13,11 +13,9 @@ interface SpinnerProps {
 export function Spinner({ size = 'small', color, label }: SpinnerProps): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <ActivityIndicator
-      size={size}
-      color={color ?? colors.primary}
-      aria-label={label}
-      aria-hidden={!label}
-    />
+    // ActivityIndicator does not translate aria props for the native view.
+    <View accessible={!!label} role="progressbar" aria-label={label} aria-hidden={!label}>
+      <ActivityIndicator aria-hidden size={size} color={color ?? colors.primary} />
+    </View>
   );
 }

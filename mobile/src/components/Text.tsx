@@ -13,6 +13,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Defaults to true for the display, headline, title and heading variants. */
   isHeading?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -20,6 +21,7 @@ export function Text({
   color,
   align,
   isHeading,
+  'aria-live': ariaLive,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -28,6 +30,8 @@ export function Text({
   return (
     <NativeText
       role={(isHeading ?? HEADING_VARIANTS.includes(variant)) ? 'heading' : undefined}
+      // Unlike View, React Native's Text does not translate aria-live.
+      accessibilityLiveRegion={ariaLive}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         theme.typography[variant],

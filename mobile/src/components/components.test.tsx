@@ -16,6 +16,9 @@ import { CheckboxRow } from './CheckboxRow';
 import { ConfirmDialog } from './ConfirmDialog';
 import { CountyPickerSheet } from './CountyPickerSheet';
 import { DateField } from './DateField';
+import { OverlayQueueProvider } from './OverlayQueue';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -27,7 +30,9 @@ function renderComponent(element: ReactElement) {
   return render(
     <DeviceContext value={{ ...createFakeServices(), datePicker: nativeDatePicker }}>
       <I18nextProvider i18n={i18n}>
-        <ThemeProvider>{element}</ThemeProvider>
+        <ThemeProvider>
+          <OverlayQueueProvider>{element}</OverlayQueueProvider>
+        </ThemeProvider>
       </I18nextProvider>
     </DeviceContext>,
   );
@@ -106,4 +111,16 @@ test('a date field reports the local date of the instant that the native picker 
   await pickDate(new Date('2027-03-14T21:30:00-04:00'));
 
   expect(onChange.mock.calls).toEqual([['2027-03-14']]);
+});
+
+test('a labelled spinner is an accessible element', async () => {
+  await renderComponent(<Spinner label="Loading" />);
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('live text sets the prop that Android reads', async () => {
+  await renderComponent(<Text aria-live="polite">3 places</Text>);
+
+  expect(screen.getByText('3 places')).toHaveProp('accessibilityLiveRegion', 'polite');
 });

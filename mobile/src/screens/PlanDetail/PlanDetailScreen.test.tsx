@@ -96,17 +96,17 @@ test('a plan deleted on another phone says so', async () => {
 });
 
 describe('adding a step', () => {
-  const getNameField = () => screen.getByLabelText('What needs to be done?');
+  const findNameField = () => screen.findByLabelText('What needs to be done?');
 
   test('keeps the typed name when the sheet is closed', async () => {
     await renderPlan();
     await press('button', 'Add a step');
-    await fireEvent.changeText(getNameField(), 'Get boots');
+    await fireEvent.changeText(await findNameField(), 'Get boots');
 
     await press('button', 'Close');
     await press('button', 'Add a step');
 
-    expect(getNameField()).toHaveDisplayValue('Get boots');
+    expect(await findNameField()).toHaveDisplayValue('Get boots');
   });
 
   test('explains a full plan and keeps the name', async () => {
@@ -115,12 +115,12 @@ describe('adding a step', () => {
       createErrorResponse(409, 'step_limit_reached'),
     );
     await press('button', 'Add a step');
-    await fireEvent.changeText(getNameField(), 'Get boots');
+    await fireEvent.changeText(await findNameField(), 'Get boots');
     await press('radio', 'Jobs');
 
     await press('button', 'Add step');
 
     expect(await screen.findByText(/^This plan is full/)).toBeOnTheScreen();
-    expect(getNameField()).toHaveDisplayValue('Get boots');
+    expect(await findNameField()).toHaveDisplayValue('Get boots');
   });
 });

@@ -47,7 +47,7 @@ test('renaming sends the trimmed title', async () => {
   const { serverPlans } = await renderPlans([createPlan()]);
   await chooseAction('Rename');
 
-  await fireEvent.changeText(screen.getByLabelText('Plan name'), ' Spring plan ');
+  await fireEvent.changeText(await screen.findByLabelText('Plan name'), ' Spring plan ');
   await press('button', 'Save');
 
   await waitFor(() => expect(serverPlans[0]?.title).toBe('Spring plan'));
@@ -57,7 +57,7 @@ test('a blank title is refused beside its field', async () => {
   await renderPlans([createPlan()]);
   await chooseAction('Rename');
 
-  await fireEvent.changeText(screen.getByLabelText('Plan name'), '  ');
+  await fireEvent.changeText(await screen.findByLabelText('Plan name'), '  ');
   await press('button', 'Save');
 
   expect(await screen.findByText('Give the plan a name.')).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('deleting', () => {
 
     await act(() => services.network.setOnline(false));
 
-    expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Delete plan' })).toBeDisabled();
   });
 

@@ -59,7 +59,7 @@ describe('notes', () => {
 
     await reportAppState('background');
 
-    expect(screen.getByText(/1 change is saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 change waiting/)).toBeOnTheScreen();
   });
 
   test('are not replaced by a refetch during typing', async () => {
@@ -97,7 +97,7 @@ describe('the due date', () => {
   test('of a deadline changes only after a warning', async () => {
     const { serverStep } = await renderStep({ isDeadline: true });
     await chooseDate(/^Due date/, getDate(5));
-    expect(screen.getByText('The real deadline does not move')).toBeOnTheScreen();
+    expect(await screen.findByText('The real deadline does not move')).toBeOnTheScreen();
     expect(serverStep.dueDate).toBe(getDate(0));
 
     await press('button', 'Change it in my plan');
