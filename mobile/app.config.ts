@@ -31,7 +31,11 @@ const PERMISSION_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
       microphonePermission: false,
     },
   ],
-  ['expo-notifications', { enableRemoteNotifications: false }],
+  // Android draws only the alpha channel of `icon`, so the opaque app icon would be a square.
+  [
+    'expo-notifications',
+    { enableRemoteNotifications: false, icon: './assets/adaptive-monochrome.png' },
+  ],
   // The plugin's backup rules also keep the app's files and databases out of device-to-device
   // transfer, which allowBackup does not govern from Android 12.
   ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
