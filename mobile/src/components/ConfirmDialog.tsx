@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 
 import { Button } from './Button';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -41,7 +42,7 @@ export function ConfirmDialog({
   if (!isVisible) return null;
   return (
     <Overlay label={title} placement="center" onClose={onCancel} panelStyle={styles.dialog}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <KeyboardAwareScrollView contentContainerStyle={styles.content}>
         <Text variant="title">{title}</Text>
         {!!message && <Text color="onSurfaceVariant">{message}</Text>}
         {children}
@@ -55,7 +56,7 @@ export function ConfirmDialog({
           />
           <Button label={cancelLabel ?? t('actions.cancel')} variant="text" onPress={onCancel} />
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Overlay>
   );
 }

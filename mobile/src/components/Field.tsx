@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View, type ViewInstance } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 
@@ -23,10 +23,11 @@ export function Field({
   error,
   counter,
   children,
-}: FieldProps & { counter?: string; children: ReactNode }): ReactElement {
+  ref,
+}: FieldProps & { counter?: string; children: ReactNode; ref?: Ref<ViewInstance> }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <Text variant={labelVariant} style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   type ScrollViewInstance,
   type StyleProp,
   View,
@@ -13,6 +12,7 @@ import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
 import { ActionBar } from './ActionBar';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { RefreshControl } from './RefreshControl';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -59,9 +59,8 @@ export function Screen({
         {header}
       </View>
       {isScrollable ? (
-        <ScrollView
+        <KeyboardAwareScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             { paddingHorizontal, paddingBottom },
@@ -72,7 +71,7 @@ export function Screen({
           }
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getBottomBarOffset } from '@/hooks/useScreenInsets';
 import { createStyles } from '@/theme/createStyles';
 
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -51,9 +52,9 @@ export function Sheet({
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
       </View>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <KeyboardAwareScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

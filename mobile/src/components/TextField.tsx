@@ -1,6 +1,12 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
+import {
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+  View,
+  type ViewInstance,
+} from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 import { MAX_FONT_SCALE } from '@/theme/typography';
@@ -9,6 +15,7 @@ import { useAppTheme } from '@/theme/useAppTheme';
 import { Field, type FieldProps } from './Field';
 import { useFieldStyles } from './fieldStyles';
 import { IconButton } from './IconButton';
+import { RevealFieldContext } from './KeyboardAwareScrollView';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   value: string;
@@ -34,12 +41,21 @@ export function TextField({
   const { colors, dark } = useAppTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
+  const revealField = use(RevealFieldContext);
+  const fieldRef = useRef<ViewInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const { value, maxLength, multiline, editable } = inputProps;
   const counter = hasCounter ? t('field.counter', { length: value.length, maxLength }) : undefined;
   return (
-    <Field label={label} labelVariant={labelVariant} hint={hint} error={error} counter={counter}>
+    <Field
+      ref={fieldRef}
+      label={label}
+      labelVariant={labelVariant}
+      hint={hint}
+      error={error}
+      counter={counter}
+    >
       <View
         style={[
           fieldStyles.box,
@@ -60,11 +76,16 @@ export function TextField({
           autoCorrect={isPassword ? false : undefined}
           onFocus={(event) => {
             setIsFocused(true);
+            revealField(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            revealField(null);
             onBlur?.(event);
+          }}
+          onContentSizeChange={() => {
+            if (multiline && isFocused) revealField(fieldRef.current);
           }}
           style={[fieldStyles.input, multiline && styles.multiline]}
           {...inputProps}

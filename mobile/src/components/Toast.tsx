@@ -1,4 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,7 +36,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
   const [controller] = useState<ToastController>(() => ({
-    showToast: (options) => setToast((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+    showToast(options) {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+      setToast((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 }));
+    },
   }));
   useAnnouncement(toast?.message);
   // The offset clears both the tab bar and an action bar.

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollViewInstance } from 'react-native';
 
@@ -98,14 +98,6 @@ export function AssessmentForm({
     setAreErrorsVisible(true);
     setScrollRequest({ field: error.field });
   }
-
-  // A text field is always last in its section.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   usePreventRemove(section > 1, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) openSection(section - 1);

@@ -1,6 +1,5 @@
-import { type ReactElement, type RefObject, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollViewInstance, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import type { Step } from '@/api/generated/schema';
@@ -11,13 +10,7 @@ import { useQueueState } from '@/sync/useQueueState';
 
 import { useAutosave } from './useAutosave';
 
-interface NotesFieldProps {
-  step: Step;
-  /** The scroll view whose content holds this field as a direct child. */
-  scrollRef: RefObject<ScrollViewInstance | null>;
-}
-
-export function NotesField({ step, scrollRef }: NotesFieldProps): ReactElement {
+export function NotesField({ step }: { step: Step }): ReactElement {
   const { t } = useTranslation('step');
   const { editStep } = usePlanEdits();
   const { scheduleSave, flushSave } = useAutosave((notes) =>
@@ -28,18 +21,8 @@ export function NotesField({ step, scrollRef }: NotesFieldProps): ReactElement {
   const isOnline = useIsOnline();
   // Takes precedence over `step.notes` until blur, so that a refetch cannot replace the input.
   const [typedText, setTypedText] = useState<string | null>(null);
-  const [isFocused, setIsFocused] = useState(false);
   const [hasTyped, setHasTyped] = useState(false);
-  const offsetRef = useRef(0);
   const text = typedText ?? step.notes;
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollTo({ y: offsetRef.current }),
-    );
-    return () => subscription.remove();
-  }, [isFocused, scrollRef]);
 
   function changeText(notes: string): void {
     setTypedText(notes);
@@ -54,29 +37,21 @@ export function NotesField({ step, scrollRef }: NotesFieldProps): ReactElement {
   }
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => {
-        offsetRef.current = nativeEvent.layout.y;
+    <TextField
+      multiline
+      hasCounter
+      label={t('notes.title')}
+      labelVariant="heading"
+      placeholder={t('notes.placeholder')}
+      hint={getHint()}
+      error={hasStorageError ? t('notes.notSaved') : undefined}
+      value={text}
+      maxLength={MAX_NOTES_LENGTH}
+      onChangeText={changeText}
+      onBlur={() => {
+        flushSave();
+        setTypedText(null);
       }}
-    >
-      <TextField
-        multiline
-        hasCounter
-        label={t('notes.title')}
-        labelVariant="heading"
-        placeholder={t('notes.placeholder')}
-        hint={getHint()}
-        error={hasStorageError ? t('notes.notSaved') : undefined}
-        value={text}
-        maxLength={MAX_NOTES_LENGTH}
-        onChangeText={changeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          flushSave();
-          setIsFocused(false);
-          setTypedText(null);
-        }}
-      />
-    </View>
+    />
   );
 }

@@ -1,6 +1,5 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollViewInstance } from 'react-native';
 
 import { useDeleteStep } from '@/api/plans/useDeleteStep';
 import { usePlan } from '@/api/plans/usePlan';
@@ -32,7 +31,6 @@ export function StepDetailScreen({
   const styles = useStyles();
   const today = useToday();
   const { showToast } = useToast();
-  const scrollRef = useRef<ScrollViewInstance>(null);
   const deleteStep = useDeleteStep();
   const query = usePlan(planId);
   const plan = query.data;
@@ -70,7 +68,6 @@ export function StepDetailScreen({
       title={t(`common:phases.${getSectionKey(plan, step)}`)}
       subtitle={plan.subjectLabel ? t('plan:forSubject', { label: plan.subjectLabel }) : undefined}
       onBack={goBack}
-      scrollRef={scrollRef}
       contentStyle={styles.content}
     >
       <SyncStatus />
@@ -79,7 +76,7 @@ export function StepDetailScreen({
       <TaskSection plan={plan} step={step} today={today} />
       <ResourceSection plan={plan} step={step} />
       <StepPhotos stepId={step.id} />
-      <NotesField step={step} scrollRef={scrollRef} />
+      <NotesField step={step} />
       <SourceSection step={step} />
       <RemoveStepButton
         step={step}
