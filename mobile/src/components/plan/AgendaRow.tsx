@@ -6,18 +6,15 @@ import { View } from 'react-native';
 import type { Step, Task } from '@/api/generated/schema';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { createStyles } from '@/theme/createStyles';
-import { useAppTheme } from '@/theme/useAppTheme';
 
-import { categoryIcons } from '../categoryIcons';
 import { Checkbox } from '../Checkbox';
 import { Icon } from '../Icon';
 import { joinLabels } from '../joinLabels';
 import { ScalePressable } from '../ScalePressable';
 import { Text } from '../Text';
-import { WrapRow } from '../WrapRow';
 import { DueTag } from './DueTag';
 import { formatDueText, getDueState } from './dueText';
-import { formatStepMark, StepMarkTag } from './StepMarkTag';
+import { formatStepMark } from './StepMarkTag';
 import type { SetDone } from './useSetDone';
 
 interface AgendaRowProps {
@@ -37,10 +34,8 @@ export const AgendaRow = memo(function AgendaRow({
 }: AgendaRowProps): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
-  const { categories } = useAppTheme();
   const styles = useStyles();
   const item = task ?? step;
-  const mark = formatStepMark(t, step);
   const isLate = getDueState({ dueDate: item.dueDate, done: false }, today) === 'overdue';
   return (
     <View style={styles.row}>
@@ -56,35 +51,16 @@ export const AgendaRow = memo(function AgendaRow({
           step.title,
           task?.title,
           isLate && formatDueText(t, item, today),
-          mark,
+          formatStepMark(t, step),
         )}
         onPress={() => navigation.navigate('StepDetail', { planId: step.planId, stepId: step.id })}
         style={styles.body}
       >
         <View style={styles.texts}>
-          <View style={styles.titles}>
-            {task && (
-              <View style={styles.stepLine}>
-                <Icon
-                  name={categoryIcons[step.category]}
-                  size={16}
-                  color={categories[step.category].ink}
-                />
-                <Text variant="secondary" numberOfLines={1} style={styles.stepTitle}>
-                  {step.title}
-                </Text>
-              </View>
-            )}
-            <Text variant="bodyStrong" color={item.done ? 'onSurfaceVariant' : 'onSurface'}>
-              {item.title}
-            </Text>
-          </View>
-          {(isLate || mark) && (
-            <WrapRow style={styles.tags}>
-              {isLate && <DueTag item={item} today={today} />}
-              <StepMarkTag step={step} />
-            </WrapRow>
-          )}
+          <Text variant="bodyStrong" color={item.done ? 'onSurfaceVariant' : 'onSurface'}>
+            {item.title}
+          </Text>
+          {isLate && <DueTag item={item} today={today} />}
         </View>
         <Icon name="chevron-right" size={22} />
       </ScalePressable>
@@ -97,7 +73,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.xxs,
   },
   body: {
     flex: 1,
@@ -108,9 +83,4 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingRight: spacing.sm,
   },
   texts: { flex: 1, gap: spacing.xs + spacing.xxs },
-  // The step is drawn below its task, and is first in reading order because the button opens it.
-  titles: { flexDirection: 'column-reverse', gap: spacing.xxs },
-  stepLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
-  stepTitle: { flex: 1 },
-  tags: { gap: spacing.xs },
 }));

@@ -5,6 +5,7 @@ import { createPlan, createStep } from '@test/fixtures/plans';
 import { renderOpenDraft } from '@test/openDraft';
 import { getAccount, restartSession } from '@test/session';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import type { Plan } from '@/api/generated/schema';
 import { toListItem } from '@/domain/planEdits';
@@ -153,4 +154,39 @@ it('requests the plan by itself when the phone reconnects', async () => {
   await act(() => services.network.setOnline(true));
 
   await waitFor(() => expect(services.server.getRequests('POST')).toHaveLength(1));
+});
+
+it('keeps showing the stages when the phone goes offline during generation', async () => {
+  const { services, publishPlan } = await renderLastSection();
+  await submit();
+  await publishPlan({ generationStage: 'writing' });
+  await screen.findByLabelText('Choosing the steps, in progress');
+
+  await act(() => services.network.setOnline(false));
+
+  expect(await screen.findByText(/We'll show the plan when you're back online/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Choosing the steps, in progress')).toBeOnTheScreen();
+});
+
+it('leads back to the assessment when the server refuses the answers', async () => {
+  const { services } = await renderLastSection();
+  services.server.handle('POST /plans/generate', () => createErrorResponse(400, 'invalid'));
+  await submit();
+  await screen.findByText('One answer needs another look');
+
+  await pressButton('Change my answers');
+
+  expect(await screen.findByText('Step 6 of 6')).toBeOnTheScreen();
+});
+
+it('makes no claim about the quota when the request gets no response', async () => {
+  const { services } = await renderLastSection();
+  services.server.handle('POST /plans/generate', () => {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  });
+
+  await submit();
+
+  expect(await screen.findByText("Can't connect")).toBeOnTheScreen();
+  expect(screen.getByText('Your answers are saved.')).toBeOnTheScreen();
 });

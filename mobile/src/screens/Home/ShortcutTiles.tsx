@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useProfile } from '@/api/profile/useProfile';
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
+import { Icon, type IconName } from '@/components/Icon';
 import { joinLabels } from '@/components/joinLabels';
 import { PastelCard } from '@/components/PastelCard';
 import { useQuota } from '@/components/plan/useQuota';
@@ -47,13 +46,13 @@ function ShortcutTile({
       onPress={onPress}
       style={[styles.tile, !isLargeText && styles.halfTile]}
     >
-      <IconTile icon={icon} colors={{ tint: colors.surface, ink: pastel.ink }} />
-      <View>
+      <View style={styles.tileTitle}>
+        <Icon name={icon} size={22} color={pastel.ink} />
         <Text variant="bodyStrong" color={disabled ? 'onSurfaceVariant' : 'onSurface'}>
           {title}
         </Text>
-        <Text variant="secondary">{description}</Text>
       </View>
+      <Text variant="secondary">{description}</Text>
     </PastelCard>
   );
 }
@@ -68,7 +67,7 @@ export function ShortcutTiles(): ReactElement {
   return (
     <View style={isLargeText ? styles.stackedTiles : styles.tiles}>
       <ShortcutTile
-        icon="plus"
+        icon="plus-circle-outline"
         pastelName="yellow"
         title={t('plan:quota.newPlan')}
         description={quota.text}

@@ -10,7 +10,6 @@ import { TileCard } from '@/components/plan/TileCard';
 import { useAgenda } from '@/components/plan/useAgenda';
 import { useClearDayText } from '@/components/plan/useClearDayText';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Text } from '@/components/Text';
 import { listDueItems } from '@/domain/agenda';
 import type { CalendarDate } from '@/domain/calendarDate';
 
@@ -25,7 +24,6 @@ export function TodayPreview({ plan, today }: { plan: Plan; today: CalendarDate 
   const { agenda, setDone } = useAgenda(plan, today);
   const clearDay = useClearDayText(agenda, today);
   const items = listDueItems(agenda);
-  const hiddenCount = items.length - MAX_ROW_COUNT;
   return (
     <View style={styles.section}>
       <SectionHeader
@@ -33,7 +31,11 @@ export function TodayPreview({ plan, today }: { plan: Plan; today: CalendarDate 
         right={
           <Button
             variant="text"
-            label={t('common:actions.seeAll')}
+            label={
+              items.length > MAX_ROW_COUNT
+                ? t('seeAllItems', { count: items.length })
+                : t('common:actions.seeAll')
+            }
             onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
           />
         }
@@ -42,11 +44,6 @@ export function TodayPreview({ plan, today }: { plan: Plan; today: CalendarDate 
         <AgendaGroup items={items.slice(0, MAX_ROW_COUNT)} today={today} onSetDone={setDone} />
       ) : (
         <TileCard icon="check-all" title={clearDay.title} description={clearDay.message} />
-      )}
-      {hiddenCount > 0 && (
-        <Text variant="secondary" align="center" style={styles.hiddenCount}>
-          {t('moreItems', { count: hiddenCount })}
-        </Text>
       )}
     </View>
   );

@@ -1,10 +1,16 @@
 import { createStyles } from '@/theme/createStyles';
 
 export const useStyles = createStyles(({ radii, spacing }) => ({
-  section: { gap: spacing.xxs },
-  hiddenCount: { marginTop: spacing.sm },
+  // Offsets the touch target of the heading's button.
+  section: { marginTop: -spacing.sm },
   tiles: { flexDirection: 'row', gap: spacing.md },
   stackedTiles: { gap: spacing.md },
   halfTile: { flex: 1 },
-  tile: { minHeight: 132, gap: spacing.md, padding: spacing.lg, borderRadius: radii.tile },
+  tile: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+  },
+  tileTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
 }));

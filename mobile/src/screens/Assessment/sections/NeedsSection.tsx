@@ -21,9 +21,22 @@ export function NeedsSection(): ReactElement {
   const styles = useStyles();
   const { answers, pronoun, updateAnswers } = useFormState();
   const title = t(`needs.title.${pronoun}`);
+  // The required question is last, so that nobody can finish without passing the optional ones.
   return (
     <>
-      <Question variant="title" field="needs" title={title} hint={t('needs.hint')}>
+      <Question variant="title" title={t('needs.basics.title')} hint={t('needs.basics.hint')} />
+      {YES_NO_FIELDS.map((field) => (
+        <ChipQuestion
+          key={field}
+          title={t(`needs.${field}.${pronoun}`)}
+          options={yesNoUnknownValues}
+          columnCount={3}
+          value={answers[field]}
+          getLabel={(option) => t(`yesNo.${option}`)}
+          onChange={(value) => updateAnswers({ [field]: value })}
+        />
+      ))}
+      <Question variant="heading" field="needs" title={title} hint={t('needs.hint')}>
         <OptionGrid role="group" label={title}>
           {categoryValues.map((category) => (
             <ChoiceCard
@@ -40,17 +53,6 @@ export function NeedsSection(): ReactElement {
           ))}
         </OptionGrid>
       </Question>
-      {YES_NO_FIELDS.map((field) => (
-        <ChipQuestion
-          key={field}
-          title={t(`needs.${field}.${pronoun}`)}
-          options={yesNoUnknownValues}
-          columnCount={3}
-          value={answers[field]}
-          getLabel={(option) => t(`yesNo.${option}`)}
-          onChange={(value) => updateAnswers({ [field]: value })}
-        />
-      ))}
     </>
   );
 }
