@@ -105,6 +105,9 @@ test('Plan Detail', async ({ page }) => {
   await pressButton(page, /^Release date/);
   await capture(page, 'Move the dates', 'plan-reschedule');
   await pressButton(page, 'Close');
+  // A browser does not report rows that a resize moved, so the list is opened again.
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Open plan/);
   await pressButton(page, 'Go to First 30 days');
   await captureScreen(page, 'plan-steps');
   await pressButton(page, 'Add a step');

@@ -10,7 +10,6 @@ import { ROOT_DIRECTORY } from '../support/environment';
 const OUTPUT_PATH = join(ROOT_DIRECTORY, 'docs', 'images', 'screens.png');
 const MAX_FILE_BYTES = 400_000;
 const LAYOUT_DELAY_MS = 500;
-const DONE_STEP_COUNT = 7;
 
 const STYLESHEET = `
   body { margin: 0 }
@@ -23,11 +22,13 @@ async function captureImageTag(page: Page, text: string | RegExp) {
   return `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`;
 }
 
+test.use({ viewport: { width: 390, height: 780 } });
+
 test('README strip', async ({ page, context }) => {
   const user = await createUser({ role: 'self', county: 'Wake' });
   const plan = await generatePlan(user, { releaseDate: getDate(), hasHousing: 'no' });
-  for (const { id } of plan.steps.slice(-DONE_STEP_COUNT)) {
-    await user.api.patch(`/steps/${id}`, { data: { done: true } });
+  for (const { id, kind } of plan.steps) {
+    if (kind === 'legal') await user.api.patch(`/steps/${id}`, { data: { done: true } });
   }
   await signIn(page, user);
   const imageTags = [await captureImageTag(page, 'Active plan')];

@@ -7,13 +7,13 @@ import { ROOT_DIRECTORY } from './environment';
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
-// The last variant is the default configuration, so the page is left as it was found.
+// The default variant is first, because resizing changes a page's scroll position.
 const VARIANTS = [
+  { name: 'light', ...LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
+  { name: 'dark', ...LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
   { name: 'small-dark', ...SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
   { name: 'small', ...SMALL_PHONE, colorScheme: 'light', fontScale: 1 },
   { name: 'large-text', ...LARGE_PHONE, colorScheme: 'light', fontScale: 2 },
-  { name: 'dark', ...LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
-  { name: 'light', ...LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
 ] as const;
 
 const AUDITED_VARIANTS = ['dark', 'light'];
@@ -27,7 +27,8 @@ function setFontScale(previewFontScale: number) {
 
 /** Returns CSS that scales text as a phone does. Icons and text with a capped scale are skipped. */
 function createTextScaleRules(scale: number) {
-  const cappedSelector = '[data-testid="tab-bar"], [role="progressbar"]';
+  const cappedSelector =
+    '[data-testid="tab-bar"], [data-testid="saved-indicator"], [role="progressbar"]';
   const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
   const rules = elements.map((element, index) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
@@ -45,12 +46,16 @@ function createTextScaleRules(scale: number) {
 export async function captureScreen(page: Page, name: string) {
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
   const devTools = await page.context().newCDPSession(page);
-  for (const variant of VARIANTS) {
-    if (variant.name !== 'light' && selectedNames?.includes(variant.name) === false) continue;
+  async function applyVariant(variant: (typeof VARIANTS)[number]) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.evaluate(setFontScale, variant.fontScale);
+  }
+
+  for (const variant of VARIANTS) {
+    if (variant.name !== 'light' && selectedNames?.includes(variant.name) === false) continue;
+    await applyVariant(variant);
     const styleTag =
       variant.fontScale === 1
         ? null
@@ -70,4 +75,6 @@ export async function captureScreen(page: Page, name: string) {
       expect.soft(findings, `${name} (${variant.name})`).toEqual([]);
     }
   }
+  await applyVariant(VARIANTS[0]);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }

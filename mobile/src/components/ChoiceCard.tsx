@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorPair } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -21,7 +22,7 @@ interface ChoiceCardProps {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
-  /** A tile puts the icon above the title, for a two-column grid. */
+  /** A tile puts the icon above the title, for a two-column grid. Large text gets a row with no icon. */
   layout?: 'row' | 'tile';
   style?: StyleProp<ViewStyle>;
 }
@@ -34,11 +35,13 @@ export function ChoiceCard({
   isSelected,
   onPress,
   role = 'radio',
-  layout = 'row',
+  layout: preferredLayout = 'row',
   style,
 }: ChoiceCardProps): ReactElement {
   const theme = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const layout = isLargeText ? 'row' : preferredLayout;
   const { tint, ink } = colors ?? theme.pastels.blue;
   const borderColor = isSelected ? theme.colors.primary : tint;
   return (
@@ -50,11 +53,13 @@ export function ChoiceCard({
       onPress={() => onPress()}
       style={[styles.card, styles[layout], { backgroundColor: tint, borderColor }, style]}
     >
-      <IconTile
-        icon={icon}
-        size={layout === 'tile' ? 36 : undefined}
-        colors={{ tint: theme.colors.surface, ink }}
-      />
+      {!isLargeText && (
+        <IconTile
+          icon={icon}
+          size={layout === 'tile' ? 36 : undefined}
+          colors={{ tint: theme.colors.surface, ink }}
+        />
+      )}
       <View style={layout === 'row' && styles.rowTexts}>
         <Text variant="bodyStrong">{title}</Text>
         {!!description && <Text variant="secondary">{description}</Text>}

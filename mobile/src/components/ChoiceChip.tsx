@@ -35,11 +35,15 @@ export function ChoiceChip({
       aria-label={joinLabels(label, description)}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, !!description && styles.described, isSelected && styles.selected, style]}
     >
       {isSelected && <Icon name="check-bold" size={16} color={colors.primary} />}
-      <View style={styles.texts}>
-        <Text variant="label" color={isSelected ? 'onPrimaryContainer' : 'onSurface'}>
+      <View style={description ? styles.describedTexts : styles.texts}>
+        <Text
+          variant="label"
+          align={description ? 'left' : 'center'}
+          color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+        >
           {label}
         </Text>
         {!!description && <Text variant="secondary">{description}</Text>}
@@ -66,4 +70,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   texts: { flexShrink: 1 },
+  // The check mark trails, so that selection does not move the text.
+  described: { flexDirection: 'row-reverse', paddingHorizontal: spacing.xl },
+  describedTexts: { flex: 1 },
 }));

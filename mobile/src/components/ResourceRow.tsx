@@ -6,6 +6,7 @@ import type { Category, Resource } from '@/api/generated/schema';
 import { formatMiles } from '@/domain/formatMiles';
 import { getSpokenPhone } from '@/domain/phone';
 import { isOutdated } from '@/domain/resources';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/theme/createStyles';
@@ -41,6 +42,7 @@ export function ResourceRow({
   const { t } = useTranslation('directory');
   const styles = useStyles();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { call } = useOpenLink();
   const { name: contactName, phone } = coordinatedEntry ?? resource;
   const details = [
@@ -66,7 +68,7 @@ export function ResourceRow({
         onPress={() => onPress()}
         style={styles.summary}
       >
-        <ResourceTile resource={resource} category={category} />
+        {!isLargeText && <ResourceTile resource={resource} category={category} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{resource.name}</Text>
           <Text variant="secondary">{details.join(' · ')}</Text>

@@ -10,6 +10,7 @@ import Animated, {
 
 import type { Milestone } from '@/domain/milestones';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStyles } from '@/theme/createStyles';
 import { motion, spacing } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -29,6 +30,7 @@ export function MilestoneCard({ milestone }: { milestone: Milestone }): ReactEle
   const { t } = useTranslation(['plan', 'common']);
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { scope, sectionKey, doneCount, stepCount } = milestone;
   const values = { section: t(`common:phases.${sectionKey}`), doneCount, stepCount };
   const title = t(`milestones.${scope}.title`, values);
@@ -45,11 +47,13 @@ export function MilestoneCard({ milestone }: { milestone: Milestone }): ReactEle
   const isPlan = scope === 'plan';
   return (
     <Animated.View accessible role="status" style={[styles.card, entranceStyle]}>
-      <IconTile
-        icon={ICONS[scope]}
-        size={isPlan ? 64 : 48}
-        colors={{ tint: colors.success, ink: colors.successContainer }}
-      />
+      {!isLargeText && (
+        <IconTile
+          icon={ICONS[scope]}
+          size={isPlan ? 64 : 48}
+          colors={{ tint: colors.success, ink: colors.successContainer }}
+        />
+      )}
       <View style={styles.texts}>
         <Text variant={isPlan ? 'title' : 'heading'} isHeading={false}>
           {title}

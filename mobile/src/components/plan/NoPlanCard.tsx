@@ -18,7 +18,7 @@ export function NoPlanCard({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const navigation = useNavigation();
   const { isExhausted } = useQuota();
   const hasArchivedPlan = usePlans().data?.some(({ status }) => status === 'archived');
-  const textKey = hasArchivedPlan ? 'noActivePlan' : 'empty';
+  const textKey = hasArchivedPlan || isExhausted ? 'noActivePlan' : 'empty';
   return (
     <PastelCard style={[styles.card, style]}>
       <Illustration name="plan" width={180} />

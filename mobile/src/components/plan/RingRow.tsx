@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStyles } from '@/theme/createStyles';
 
+import { ProgressBar } from '../ProgressBar';
 import { ProgressRing } from '../ProgressRing';
 
 interface RingRowProps {
@@ -12,14 +13,18 @@ interface RingRowProps {
   children: ReactNode;
 }
 
-/** Puts a progress ring beside `children`, or below them when the text is large. */
+/** Puts a progress ring beside `children`, or a bar below them when the text is large. */
 export function RingRow({ percent, ringSize, children }: RingRowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.frame, !isLargeText && styles.row]}>
       <View style={[styles.texts, !isLargeText && styles.fill]}>{children}</View>
-      <ProgressRing percent={percent} size={ringSize} />
+      {isLargeText ? (
+        <ProgressBar percent={percent} />
+      ) : (
+        <ProgressRing percent={percent} size={ringSize} />
+      )}
     </View>
   );
 }

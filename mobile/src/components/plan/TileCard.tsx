@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorPair } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 
@@ -31,10 +32,11 @@ export function TileCard({
   style,
 }: TileCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.row}>
-        <IconTile icon={icon} colors={colors} />
+        {!isLargeText && <IconTile icon={icon} colors={colors} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary">{description}</Text>

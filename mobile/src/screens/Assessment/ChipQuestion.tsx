@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ChoiceChip } from '@/components/ChoiceChip';
+import { OptionGrid } from '@/components/OptionGrid';
 
-import { OptionGrid } from './OptionGrid';
 import { Question } from './Question';
 import { useStyles } from './styles';
 
@@ -37,11 +37,7 @@ export function ChipQuestion<Value extends string | boolean>({
             description={getDescription?.(option)}
             isSelected={option === value}
             onPress={() => onChange(option === value ? undefined : option)}
-            style={[
-              styles.option,
-              columnCount === 1 && styles.wideChip,
-              columnCount === 3 && styles.narrowChip,
-            ]}
+            style={[styles.option, columnCount === 3 && styles.narrowChip]}
           />
         ))}
       </OptionGrid>

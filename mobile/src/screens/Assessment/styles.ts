@@ -17,9 +17,6 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
   questionTexts: { gap: spacing.xs },
   titleGap: { paddingBottom: spacing.sm },
   stack: { gap: spacing.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { padding: spacing.xs },
   option: { flexGrow: 1 },
-  wideChip: { justifyContent: 'flex-start', paddingHorizontal: spacing.xl },
   narrowChip: { paddingHorizontal: spacing.xxs },
 }));

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useActivePlan } from '@/api/plans/useActivePlan';
 import { HelpButton } from '@/components/HelpButton';
-import { NoPlanCard } from '@/components/plan/NoPlanCard';
 import { QueryPlaceholder } from '@/components/plan/QueryPlaceholder';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { Screen } from '@/components/Screen';
@@ -28,8 +27,7 @@ export function HomeScreen(): ReactElement {
       {plan === undefined && <QueryPlaceholder query={query} />}
       {plan && <ActivePlanCard plan={plan} today={today} />}
       {plan && <TodayPreview key={plan.id} plan={plan} today={today} />}
-      <UnfinishedWork />
-      {plan === null && <NoPlanCard />}
+      <UnfinishedWork hasNoActivePlan={plan === null} />
       <ShortcutTiles />
       {plan && plan.openStepDueDates.length > 0 && <ReminderOffer />}
     </Screen>

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import type { Plan } from '@/api/generated/schema';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Illustration } from '@/components/illustrations/Illustration';
 import { AgendaGroup } from '@/components/plan/AgendaGroup';
 import { TileCard } from '@/components/plan/TileCard';
 import { useAgenda } from '@/components/plan/useAgenda';
@@ -24,6 +26,9 @@ export function TodayPreview({ plan, today }: { plan: Plan; today: CalendarDate 
   const { agenda, setDone } = useAgenda(plan, today);
   const clearDay = useClearDayText(agenda, today);
   const items = listDueItems(agenda);
+  if (plan.percentDone === 100) {
+    return <EmptyState {...clearDay} illustration={<Illustration name="finished" />} />;
+  }
   return (
     <View style={styles.section}>
       <SectionHeader

@@ -13,11 +13,11 @@ import { ChoiceChip } from '@/components/ChoiceChip';
 import { DateField } from '@/components/DateField';
 import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
+import { OptionGrid } from '@/components/OptionGrid';
 import { RequestBanner } from '@/components/plan/RequestBanner';
 import { createTitleSchema } from '@/components/plan/titleSchema';
 import { Sheet } from '@/components/Sheet';
 import { useToast } from '@/components/Toast';
-import { WrapRow } from '@/components/WrapRow';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { MAX_DESCRIPTION_LENGTH, MAX_DUE_DATE, MAX_TITLE_LENGTH } from '@/domain/planLimits';
 
@@ -92,7 +92,7 @@ export function AddStepSheet({
         name="category"
         render={({ field, fieldState }) => (
           <Field label={t('addStep.category')} error={fieldState.error?.message}>
-            <WrapRow role="radiogroup" aria-label={t('addStep.category')}>
+            <OptionGrid role="radiogroup" label={t('addStep.category')}>
               {categoryValues.map((category) => (
                 <ChoiceChip
                   key={category}
@@ -101,7 +101,7 @@ export function AddStepSheet({
                   onPress={() => field.onChange(category)}
                 />
               ))}
-            </WrapRow>
+            </OptionGrid>
           </Field>
         )}
       />

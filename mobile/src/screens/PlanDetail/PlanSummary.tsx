@@ -73,7 +73,11 @@ export function PlanSummary({ plan, today }: { plan: Plan; today: CalendarDate }
             ruleColor={pastel.ink}
           />
         </RingRow>
-        {!!introduction && <Text>{introduction}</Text>}
+        {plan.percentDone === 100 ? (
+          <Text>{t('milestones.plan.message')}</Text>
+        ) : (
+          !!introduction && <Text>{introduction}</Text>
+        )}
         <ReleaseDateRow plan={plan} today={today} />
       </PastelCard>
       <Text variant="secondary" style={styles.notice}>

@@ -16,6 +16,7 @@ import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
 import { getReleaseDateRange } from '@/domain/assessment';
 import { type CalendarDate, formatLongDate } from '@/domain/calendarDate';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useStyles } from './styles';
@@ -76,6 +77,7 @@ export function ReleaseDateRow({ plan, today }: ReleaseDateRowProps): ReactEleme
   const { t } = useTranslation(['plan', 'common']);
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const label = t(`reschedule.${plan.transitionType}.label`);
   const dateText = formatLongDate(plan.releaseDate);
@@ -85,10 +87,10 @@ export function ReleaseDateRow({ plan, today }: ReleaseDateRowProps): ReactEleme
         scale="row"
         aria-label={joinLabels(label, dateText, t('common:actions.change'))}
         onPress={() => setIsOpen(true)}
-        style={styles.releaseDate}
+        style={[styles.releaseDate, !isLargeText && styles.releaseDateRow]}
       >
-        <Icon name="calendar-blank-outline" size={22} color={colors.primary} />
-        <View style={styles.fill}>
+        {!isLargeText && <Icon name="calendar-blank-outline" size={22} color={colors.primary} />}
+        <View style={!isLargeText && styles.fill}>
           <Text variant="caption" color="onSurfaceVariant">
             {label}
           </Text>

@@ -11,15 +11,13 @@ export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   notice: { paddingHorizontal: spacing.xs },
   releaseDate: {
     minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.thumbnail,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
   },
+  releaseDateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 
   chipBar: {
     flexDirection: 'row',

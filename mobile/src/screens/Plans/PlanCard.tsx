@@ -45,8 +45,9 @@ export const PlanCard = memo(function PlanCard({
   const subjectText = plan.subjectLabel && t('plan:forSubject', { label: plan.subjectLabel });
   const createdDate = formatShortDate(toCalendarDate(new Date(plan.createdAt)), today);
   const lines = [
-    [subjectText, t('started', { date: createdDate })].filter(Boolean).join(' · '),
-    isArchived ? null : nextDueText,
+    subjectText,
+    t('started', { date: createdDate }),
+    isArchived || overdueText ? null : nextDueText,
   ];
   const shownOverdueText = isArchived ? null : overdueText;
   return (

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { type IdDocument, idDocumentValues, supervisionTypeValues } from '@/api/generated/schema';
 import { ChoiceChip } from '@/components/ChoiceChip';
+import { OptionGrid } from '@/components/OptionGrid';
 import { TextField } from '@/components/TextField';
 import { MAX_CONVICTION_TYPE_LENGTH, toggleValue } from '@/domain/assessment';
 
 import { ChipQuestion } from '../ChipQuestion';
 import { useFormState } from '../FormContext';
-import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
 

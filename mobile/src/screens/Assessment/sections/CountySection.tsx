@@ -6,6 +6,7 @@ import type { County } from '@/api/generated/schema';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceChip } from '@/components/ChoiceChip';
+import { OptionGrid } from '@/components/OptionGrid';
 import { CountyPickerSheet } from '@/components/CountyPickerSheet';
 import { PickerRow } from '@/components/PickerRow';
 import { Text } from '@/components/Text';
@@ -13,7 +14,6 @@ import { useDeviceCounty } from '@/hooks/useDeviceCounty';
 
 import { CountyMap } from '../CountyMap';
 import { useFormState } from '../FormContext';
-import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
 

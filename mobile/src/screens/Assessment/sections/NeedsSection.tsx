@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { categoryValues, yesNoUnknownValues } from '@/api/generated/schema';
 import { categoryIcons } from '@/components/categoryIcons';
 import { ChoiceCard } from '@/components/ChoiceCard';
+import { OptionGrid } from '@/components/OptionGrid';
 import { toggleValue } from '@/domain/assessment';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { ChipQuestion } from '../ChipQuestion';
 import { useFormState } from '../FormContext';
-import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceCard } from '@/components/ChoiceCard';
+import { OptionGrid } from '@/components/OptionGrid';
 import { DateField } from '@/components/DateField';
 import { getReleaseDateRange } from '@/domain/assessment';
 import { useToday } from '@/hooks/useToday';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useFormState } from '../FormContext';
-import { OptionGrid } from '../OptionGrid';
 import { Question } from '../Question';
 import { useStyles } from '../styles';
 

@@ -2,8 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-
-import { useStyles } from './styles';
+import { createStyles } from '@/theme/createStyles';
 
 interface OptionGridProps {
   role: 'radiogroup' | 'group';
@@ -13,7 +12,7 @@ interface OptionGridProps {
   children: ReactNode;
 }
 
-/** Columns of equal width, so that no option moves when another is selected. */
+/** Equal columns, so that no option moves when another is selected. A short last row is stretched. */
 export function OptionGrid({
   role,
   label,
@@ -32,3 +31,8 @@ export function OptionGrid({
     </View>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { flexGrow: 1, padding: spacing.xs },
+}));
