@@ -47,7 +47,7 @@ export const PlanCard = memo(function PlanCard({
   const lines = [
     subjectText,
     t('started', { date: createdDate }),
-    isArchived || overdueText ? null : nextDueText,
+    isArchived ? null : nextDueText,
   ];
   const shownOverdueText = isArchived ? null : overdueText;
   return (
