@@ -28,7 +28,7 @@ function setFontScale(previewFontScale: number) {
 /** Returns CSS that scales text as a phone does. Icons and text with a capped scale are skipped. */
 function createTextScaleRules(scale: number) {
   const cappedSelector =
-    '[data-testid="tab-bar"], [data-testid="saved-indicator"], [role="progressbar"]';
+    '[data-testid="tab-bar"], [data-testid="capped-text"], [role="progressbar"]';
   const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
   const rules = elements.map((element, index) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);

@@ -5,6 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { DeviceContext } from '@/device/DeviceContext';
 import { NativeMapView } from '@/device/mapView';
+import { nativeTextSize } from '@/device/textSize';
 import { i18n } from '@/i18n';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -27,7 +28,7 @@ const PIN = { id: 'pin-1', name: '<b>Shelter</b>', category: 'housing', lat: 35.
 async function renderMap(MapView) {
   const callbacks = { onSelectPins: jest.fn(), onLocate: jest.fn(), onShowList: jest.fn() };
   const createElement = (userPosition = null) => (
-    <DeviceContext value={{ MapView }}>
+    <DeviceContext value={{ MapView, textSize: nativeTextSize }}>
       <I18nextProvider i18n={i18n}>
         <ThemeProvider>
           <ResourceMap

@@ -109,7 +109,12 @@ export function ResourceMap({
         </View>
       ) : (
         <View pointerEvents="box-none" style={[styles.overlay, insets]}>
-          <Text variant="caption" maxFontSizeMultiplier={1} style={styles.attribution}>
+          <Text
+            testID="capped-text"
+            variant="caption"
+            maxFontSizeMultiplier={1}
+            style={styles.attribution}
+          >
             {t('attribution')}
           </Text>
           <View pointerEvents="box-none" style={styles.controls}>

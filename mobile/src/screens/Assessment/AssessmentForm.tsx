@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollViewInstance } from 'react-native';
+import { Keyboard, type ScrollViewInstance, View } from 'react-native';
 
 import type { Profile } from '@/api/generated/schema';
 import { Button } from '@/components/Button';
@@ -43,6 +43,9 @@ const SECTIONS = [
 /** Android's back button dispatches GO_BACK, and the iOS swipe dispatches POP. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+/** A second tap on Next within this time would skip an optional section, or submit the plan. */
+const DOUBLE_TAP_WINDOW_MS = 400;
+
 interface AssessmentFormProps {
   content: DraftContent;
   profile: Profile;
@@ -68,6 +71,7 @@ export function AssessmentForm({
   const hasStorageError = useQueueState((state) => state.hasStorageError);
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [isNextLocked, setIsNextLocked] = useState(false);
   const [scrollRequest, setScrollRequest] = useState<FormState['scrollRequest']>(null);
 
   const { answers, subjectLabel } = content;
@@ -82,6 +86,7 @@ export function AssessmentForm({
 
   function changeContent(changes: Partial<DraftContent>): void {
     setScrollRequest(null);
+    setIsNextLocked(false);
     onChange({ ...content, section, ...changes });
   }
 
@@ -94,10 +99,22 @@ export function AssessmentForm({
 
   function completeSection(): void {
     const error = errors.find((candidate) => candidate.section === section);
-    if (!error) return isLastSection ? onSubmit() : openSection(section + 1);
-    setAreErrorsVisible(true);
-    setScrollRequest({ field: error.field });
+    if (error) {
+      setAreErrorsVisible(true);
+      setScrollRequest({ field: error.field });
+    } else if (isLastSection) {
+      onSubmit();
+    } else {
+      openSection(section + 1);
+      setIsNextLocked(true);
+    }
   }
+
+  useEffect(() => {
+    if (!isNextLocked) return;
+    const timer = setTimeout(() => setIsNextLocked(false), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, [isNextLocked]);
 
   usePreventRemove(section > 1, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) openSection(section - 1);
@@ -148,10 +165,12 @@ export function AssessmentForm({
                 onPress={() => openSection(section - 1)}
               />
             )}
-            <Button
-              label={isLastSection ? t('submit') : t('common:actions.next')}
-              onPress={completeSection}
-            />
+            <View pointerEvents={isNextLocked ? 'none' : 'auto'}>
+              <Button
+                label={isLastSection ? t('submit') : t('common:actions.next')}
+                onPress={completeSection}
+              />
+            </View>
           </ButtonRow>
         </>
       }

@@ -32,7 +32,10 @@ async function answerFirstThreeSections() {
 const getSentAnswers = ({ server }: FakeServices) =>
   server.getRequests('PUT /drafts').at(-1)?.body.answers;
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 describe('saving', () => {
   it('resumes at section 3 with its answers after the app is killed', async () => {
@@ -102,6 +105,17 @@ describe('navigation', () => {
     await press('button', 'Next');
 
     expect(screen.getByText('Pick at least one.')).toBeOnTheScreen();
+  });
+
+  it('does not submit on a double tap of Next in section 5', async () => {
+    await renderOpenDraft(createFakeServices(), 5);
+    const button = await screen.findByRole('button', { name: 'Next' });
+    jest.useFakeTimers();
+
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+
+    expect(screen.getByText('Step 6 of 6')).toBeOnTheScreen();
   });
 
   it('opens a finished draft at a release date that has since passed', async () => {

@@ -18,7 +18,7 @@ export function SavedIndicator(): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
   return (
-    <View testID="saved-indicator" style={styles.savedIndicator}>
+    <View testID="capped-text" style={styles.savedIndicator}>
       <Icon name={isOnline ? 'check' : 'wifi-off'} size={16} color={colors.onSurfaceVariant} />
       <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.savedText}>
         {t(isOnline ? 'saved' : 'savedOffline')}

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import type { MapPin } from '@/device/mapView';
 import type { DirectoryEntry } from '@/domain/directoryResults';
 import { getCoordinates } from '@/domain/resources';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 
 import { DraggableSheet } from './DraggableSheet';
@@ -46,7 +47,7 @@ export function DirectoryMap({ directory, onShowList }: DirectoryMapProps): Reac
   const styles = useStyles();
   const insets = useScreenInsets();
   const windowHeight = useWindowDimensions().height;
-  const hasTwoChipRows = windowHeight >= MIN_WINDOW_HEIGHT_FOR_TWO_CHIP_ROWS;
+  const hasTwoChipRows = windowHeight / useFontScale() >= MIN_WINDOW_HEIGHT_FOR_TWO_CHIP_ROWS;
   // The map frames the county before the first layout event, so both start from an estimate.
   const [areaHeight, setAreaHeight] = useState(windowHeight - insets.top - CONTROL_ROW_HEIGHT);
   const [chipsHeight, setChipsHeight] = useState(CONTROL_ROW_HEIGHT * (hasTwoChipRows ? 2 : 1));

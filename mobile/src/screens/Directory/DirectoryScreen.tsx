@@ -6,6 +6,7 @@ import { useProfile } from '@/api/profile/useProfile';
 import { Button } from '@/components/Button';
 import { CountyPickerSheet } from '@/components/CountyPickerSheet';
 import { EmptyState } from '@/components/EmptyState';
+import { Illustration } from '@/components/illustrations/Illustration';
 import { ReferralCard } from '@/components/ReferralCard';
 import { Screen } from '@/components/Screen';
 import { type DirectoryFilters, NO_FILTERS } from '@/domain/directoryResults';
@@ -36,7 +37,7 @@ export function DirectoryScreen(): ReactElement {
         <Screen title={t('title')}>
           <LocationNotice selection={selection} />
           <EmptyState
-            icon="map-search-outline"
+            illustration={<Illustration name="search" width={160} />}
             title={t('noCounty.title')}
             message={t('noCounty.message')}
             action={{ label: t('noCounty.choose'), onPress: selection.openPicker }}

@@ -48,7 +48,11 @@ export function LocationNotice({
           tone="warning"
           icon="map-marker-off-outline"
           message={t(`location:${location.status}`)}
-          action={isInPicker ? undefined : { label: t('noCounty.choose'), onPress: openPicker }}
+          action={
+            !isInPicker && selection.county
+              ? { label: t('noCounty.choose'), onPress: openPicker }
+              : undefined
+          }
         />
       );
   }

@@ -72,9 +72,9 @@ export function StepDetailScreen({
     >
       <SyncStatus />
       <StepHeader plan={plan} step={step} today={today} />
-      <DueDateField step={step} />
       <TaskSection plan={plan} step={step} today={today} />
       <ResourceSection plan={plan} step={step} />
+      <DueDateField step={step} />
       <StepPhotos stepId={step.id} />
       <NotesField step={step} />
       <SourceSection step={step} />
