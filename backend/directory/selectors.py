@@ -125,13 +125,19 @@ def list_resources(*, filters: ResourceFilters) -> list[ResourceJson]:
 
 
 def list_data_credits() -> list[dict[str, Any]]:
-    """Return one credit for each publisher that a listing comes from."""
+    """Return one credit for each publisher that a listing comes from.
+
+    A source may name several publishers, as "A; B". Its URL and attribution belong to the first.
+    """
     credits_by_publisher: dict[str, dict[str, Any]] = {}
-    sources = Source.objects.filter(id__in=Resource.objects.values("source"))
-    for source in sources.order_by("publisher", "id"):
-        credit = credits_by_publisher.setdefault(
-            source.publisher, {"publisher": source.publisher, "url": source.url, "attributions": []}
-        )
+    for source in Source.objects.filter(id__in=Resource.objects.values("source")).order_by("id"):
+        publishers = source.publisher.split("; ")
+        for publisher in publishers:
+            credits_by_publisher.setdefault(
+                publisher, {"publisher": publisher, "url": "", "attributions": []}
+            )
+        credit = credits_by_publisher[publishers[0]]
+        credit["url"] = credit["url"] or source.url
         if source.attribution and source.attribution not in credit["attributions"]:
             credit["attributions"].append(source.attribution)
-    return list(credits_by_publisher.values())
+    return [credits_by_publisher[name] for name in sorted(credits_by_publisher, key=str.casefold)]

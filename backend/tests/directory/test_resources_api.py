@@ -126,6 +126,19 @@ def test_credits_merge_the_sources_of_a_publisher(client):
     ]
 
 
+def test_credits_list_each_publisher_of_a_combined_source_once(client):
+    for source_id, publisher in [("a", "Agency"), ("b", "Agency; Partner")]:
+        source = Source.objects.create(
+            id=source_id, publisher=publisher, url="https://example.com", attribution="Credit line"
+        )
+        ResourceFactory(source=source)
+
+    assert client.get("/resources/credits").json() == [
+        {"publisher": "Agency", "url": "https://example.com", "attributions": ["Credit line"]},
+        {"publisher": "Partner", "url": "", "attributions": []},
+    ]
+
+
 def report_problem(client, resource, reason="wrong_phone"):
     return client.post(f"/resources/{resource.id}/reports", {"reason": reason})
 
