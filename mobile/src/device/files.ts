@@ -22,9 +22,13 @@ export interface Files {
   download(file: RemoteFile): Promise<boolean>;
   /** Opens the share sheet. The system does not report whether the user sent the file. */
   share(file: OutgoingFile): Promise<void>;
-  /** Deletes the copies that `share` left in the cache. */
+  /** Deletes the unencrypted files that sharing, printing or the photo picker left in the cache. */
   removeTemporaryFiles(): void;
 }
+
+const OUTGOING_DIRECTORY_NAME = 'outgoing';
+/** Expo's modules write here. A file remains if the process ends before the app consumes it. */
+const EXPO_DIRECTORY_NAMES = ['ImageManipulator', 'ImagePicker', 'Print'];
 
 /** The codes for iOS and Android, in that order. */
 const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
@@ -49,12 +53,14 @@ function getUnusedName(directory: Directory, name: string): string {
 }
 
 function getTemporaryDirectory(): Directory {
-  return new Directory(Paths.cache, 'outgoing');
+  return new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME);
 }
 
 function removeTemporaryFiles(): void {
-  const directory = getTemporaryDirectory();
-  if (directory.exists) directory.delete();
+  for (const name of [OUTGOING_DIRECTORY_NAME, ...EXPO_DIRECTORY_NAMES]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
 }
 
 export const nativeFiles: Files = {

@@ -58,6 +58,17 @@ test('removeTemporaryFiles leaves no file after a share', async () => {
   expect(fileContents.size).toBe(0);
 });
 
+test.each(['ImagePicker', 'ImageManipulator', 'Print'])(
+  'removeTemporaryFiles deletes what a terminated process left in %s',
+  (directoryName) => {
+    fileContents.set(`file:///cache/${directoryName}/file`, 'unencrypted content');
+
+    nativeFiles.removeTemporaryFiles();
+
+    expect(fileContents.size).toBe(0);
+  },
+);
+
 test('the page is US Letter with the margins that iOS needs', async () => {
   await nativePdf.share(document);
 
