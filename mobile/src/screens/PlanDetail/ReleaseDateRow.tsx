@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/connectivity';
 import type { Plan } from '@/api/generated/schema';
 import { useReschedulePlan } from '@/api/plans/useReschedulePlan';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
 import { Icon } from '@/components/Icon';
@@ -16,6 +17,7 @@ import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
 import { getReleaseDateRange } from '@/domain/assessment';
 import { type CalendarDate, formatLongDate } from '@/domain/calendarDate';
+import { isMajorReleaseDateChange } from '@/domain/releaseDateChange';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -69,6 +71,9 @@ function RescheduleSheet({
         {...dateRange}
         onChange={setReleaseDate}
       />
+      {isMajorReleaseDateChange(plan.releaseDate, releaseDate, today) && (
+        <Banner tone="warning" message={t('reschedule.majorChange')} />
+      )}
     </Sheet>
   );
 }
