@@ -1,7 +1,7 @@
 import type { Plan } from '@/api/generated/schema';
 
 import { listOpenItems } from './agenda';
-import { addCalendarDays } from './calendarDate';
+import { addCalendarDays, type CalendarDate } from './calendarDate';
 import { type TimeOfDay, toInstant } from './timeOfDay';
 
 /** iOS discards an app's pending notifications beyond this count. */
@@ -12,18 +12,38 @@ export interface Reminder {
   /** The open items that Today will list, overdue ones included. */
   itemCount: number;
   precedesDeadline: boolean;
+  /** The deadline is in a plan that Today does not show. */
+  precedesOtherDeadline: boolean;
+}
+
+export function listOpenDeadlineDates(plan: Pick<Plan, 'steps'>): CalendarDate[] {
+  return plan.steps
+    .filter(({ isDeadline, done }) => isDeadline && !done)
+    .map(({ dueDate }) => dueDate);
+}
+
+function getPreviousDate(date: CalendarDate): CalendarDate {
+  return addCalendarDays(date, -1);
 }
 
 /**
- * Returns, in order, one reminder after `now` for each day that has an open item due or that
- * precedes an open deadline. Past the limit, deadline reminders and the earliest others are kept.
+ * Returns, in order, one reminder after `now` for each day that has an open item of `plan` due, or
+ * that precedes an open deadline of `plan` or one of `otherDeadlineDates`. Past the limit, deadline
+ * reminders and the earliest others are kept.
  */
-export function buildReminders(plan: Pick<Plan, 'steps'>, time: TimeOfDay, now: Date): Reminder[] {
+export function buildReminders(
+  plan: Pick<Plan, 'steps'>,
+  time: TimeOfDay,
+  now: Date,
+  otherDeadlineDates: readonly CalendarDate[] = [],
+): Reminder[] {
   const dueDates = listOpenItems(plan).map(({ dueDate }) => dueDate);
-  const datesBeforeDeadlines = plan.steps
-    .filter(({ isDeadline, done }) => isDeadline && !done)
-    .map(({ dueDate }) => addCalendarDays(dueDate, -1));
-  const datesByPriority = new Set([...datesBeforeDeadlines.sort(), ...dueDates.sort()]);
+  const datesBeforeDeadlines = listOpenDeadlineDates(plan).map(getPreviousDate);
+  const datesBeforeOtherDeadlines = otherDeadlineDates.map(getPreviousDate);
+  const datesByPriority = new Set([
+    ...[...datesBeforeDeadlines, ...datesBeforeOtherDeadlines].sort(),
+    ...dueDates.sort(),
+  ]);
 
   return [...datesByPriority]
     .map((date) => ({ date, timeMs: toInstant(time, date).getTime() }))
@@ -33,6 +53,7 @@ export function buildReminders(plan: Pick<Plan, 'steps'>, time: TimeOfDay, now: 
       timeMs,
       itemCount: dueDates.filter((dueDate) => dueDate <= date).length,
       precedesDeadline: datesBeforeDeadlines.includes(date),
+      precedesOtherDeadline: datesBeforeOtherDeadlines.includes(date),
     }))
     .sort((first, second) => first.timeMs - second.timeMs);
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActivePlan } from '@/api/plans/useActivePlan';
+import { useOtherDeadlineDates } from '@/api/plans/useOtherDeadlineDates';
 import type { Account } from '@/auth/account';
 import { AccountContext } from '@/auth/SessionContext';
 import { useDevice } from '@/device/DeviceContext';
@@ -18,6 +19,7 @@ function toNotification(reminder: Reminder, t: TFunction<'reminders'>): LocalNot
   const sentences = [
     reminder.itemCount > 0 && t('notification.items', { count: reminder.itemCount }),
     reminder.precedesDeadline && t('notification.deadline'),
+    reminder.precedesOtherDeadline && t('notification.otherDeadline'),
   ];
   return { timeMs: reminder.timeMs, body: sentences.filter(Boolean).join(' ') };
 }
@@ -26,6 +28,7 @@ function AccountReminders({ writer }: { writer: NotificationWriter }): null {
   const { t } = useTranslation('reminders');
   const { choice, time, isPermitted } = useReminderSettings();
   const plan = useActivePlan().data;
+  const otherDeadlineDates = useOtherDeadlineDates();
 
   useEffect(() => {
     if (choice !== 'on' || isPermitted === false || plan === null) return writer.setSchedule([]);
@@ -34,12 +37,14 @@ function AccountReminders({ writer }: { writer: NotificationWriter }): null {
 
     const updateSchedule = (): void =>
       writer.setSchedule(
-        buildReminders(plan, time, new Date()).map((reminder) => toNotification(reminder, t)),
+        buildReminders(plan, time, new Date(), otherDeadlineDates).map((reminder) =>
+          toNotification(reminder, t),
+        ),
       );
     updateSchedule();
     // The date or the time zone may change while the app is in the background.
     return focusManager.subscribe((isFocused) => isFocused && updateSchedule());
-  }, [choice, isPermitted, plan, t, time, writer]);
+  }, [choice, isPermitted, otherDeadlineDates, plan, t, time, writer]);
 
   return null;
 }

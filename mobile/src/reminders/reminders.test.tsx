@@ -3,6 +3,8 @@ import { installPlanServer } from '@test/fakes/planServer';
 import { createErrorResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
 import { createPlan, createStep, createTask } from '@test/fixtures/plans';
+import { renderOpenDraft } from '@test/openDraft';
+import { renderHome } from '@test/planScreens';
 import { renderApp, renderSignedInApp, restartApp } from '@test/renderApp';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -172,4 +174,54 @@ test('a press that launches the app opens Today', async () => {
   await renderApp(services);
 
   await waitFor(() => expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected());
+});
+
+test('a press that launches the app opens Today although an assessment was left open', async () => {
+  const services = createFakeServices();
+  services.notifications.press();
+
+  await renderOpenDraft(services, 3);
+
+  await waitFor(() => expect(services.server.getRequests('GET /plans')).not.toEqual([]));
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(screen.queryByText('Step 3 of 6')).toBeNull();
+});
+
+describe('a deadline in a plan that is not active', () => {
+  async function renderWithOtherPlan(status) {
+    const deadline = createStep({ title: 'Register', isDeadline: true, dueDate: getDate(4) });
+    const otherPlan = createPlan({ title: 'Other plan', status, steps: [deadline] });
+    const activePlan = createPlan({ steps: [createStep({ dueDate: getDate(1) })] });
+    const { services } = await renderHome([activePlan, otherPlan]);
+    await press('button', 'Turn on reminders');
+    await waitFor(() => expect(services.server.getRequests('GET /plans/')).toHaveLength(2));
+    return services;
+  }
+
+  test('has a reminder on the day before', async () => {
+    const services = await renderWithOtherPlan('ready');
+
+    await waitForTimes(services, [getTimeMs(1), getTimeMs(3)]);
+    expect(services.notifications.scheduled[1]!.body).toBe(
+      'You have 1 thing to do today. One of your other plans has something important due tomorrow.',
+    );
+  });
+
+  test('loses its reminder when it is ticked offline', async () => {
+    const services = await renderWithOtherPlan('ready');
+    await waitForTimes(services, [getTimeMs(1), getTimeMs(3)]);
+    await act(() => services.network.setOnline(false));
+    await press('tab', 'Plans');
+    await fireEvent.press(await screen.findByText('Other plan'));
+
+    await press('checkbox', /Register/);
+
+    await waitForTimes(services, [getTimeMs(1)]);
+  });
+
+  test('has no reminder once its plan is archived', async () => {
+    const services = await renderWithOtherPlan('archived');
+
+    await waitForTimes(services, [getTimeMs(1)]);
+  });
 });

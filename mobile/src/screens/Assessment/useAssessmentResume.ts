@@ -15,7 +15,9 @@ export function useAssessmentResume(): void {
   const drafts = useDrafts().data;
 
   const openDraft = useEffectEvent((draftId: string | null | undefined) => {
-    if (drafts?.some(({ id }) => id === draftId)) navigation?.navigate('Assessment', { draftId });
+    // A reminder that launched the app has already opened another screen.
+    if (navigation?.getCurrentRoute()?.name !== 'Home') return;
+    if (drafts?.some(({ id }) => id === draftId)) navigation.navigate('Assessment', { draftId });
   });
 
   useEffect(() => {
@@ -23,7 +25,7 @@ export function useAssessmentResume(): void {
     const ignoreError = (): void => undefined;
     storage.read(OPEN_DRAFT_STORAGE_NAME, z.nullable(z.string())).then(openDraft, ignoreError);
 
-    let storedDraftId: string | null = null;
+    let storedDraftId: string | null | undefined;
     return navigation?.addListener('state', () => {
       const route = navigation.getRootState()?.routes.find(({ name }) => name === 'Assessment');
       const draftId = (route?.params as StackParams['Assessment'])?.draftId ?? null;
