@@ -44,6 +44,6 @@ export function filterUnsubmittedDrafts<Item extends Pick<Draft, 'id'>>(
   return drafts.filter(({ id }) => !assessmentIds.has(id));
 }
 
-export function isUnfinished({ status }: PlanListItem): boolean {
+export function isUnfinished({ status }: { status?: string }): boolean {
   return status === 'generating' || status === 'failed';
 }

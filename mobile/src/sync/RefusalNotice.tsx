@@ -41,13 +41,15 @@ function RefusedNotes({ notes }: { notes: string }): ReactNode {
   );
 }
 
-/** Tells the user about edits that the server refused, and offers any notes for copying. */
+/** Tells the user about refused and unreadable edits, and offers refused notes for copying. */
 export function RefusalNotice(): ReactNode {
   const { t } = useTranslation('sync');
   const { queue } = useSync();
   const refusedEdits = useQueueState((state) => state.refusedEdits);
+  const unreadableCount = useQueueState((state) => state.unreadableCount);
   const [hiddenEdits, setHiddenEdits] = useState<readonly StoredEdit[]>([]);
-  if (refusedEdits.length === 0 || refusedEdits === hiddenEdits) return null;
+  const count = refusedEdits.length + unreadableCount;
+  if (count === 0 || refusedEdits === hiddenEdits) return null;
 
   const reasons = [...new Set(refusedEdits.map(getReason))];
   const noteEdits = refusedEdits.flatMap((edit) =>
@@ -59,13 +61,14 @@ export function RefusalNotice(): ReactNode {
   return (
     <Sheet
       isVisible
-      title={t('refusal.title', { count: refusedEdits.length })}
+      title={t('refusal.title', { count })}
       onClose={closeNotice}
       footer={<Button label={t('refusal.dismiss')} onPress={dismissNotice} />}
     >
       {reasons.map((reason) => (
         <Text key={reason}>{t(`refusal.reasons.${reason}`)}</Text>
       ))}
+      {unreadableCount > 0 && <Text>{t('refusal.unreadable')}</Text>}
       {noteEdits.length > 0 && <Text variant="bodyStrong">{t('refusal.notesHint')}</Text>}
       {noteEdits.map(({ id, notes }) => (
         <RefusedNotes key={id} notes={notes} />

@@ -2,12 +2,14 @@ import { type ApiError, isRefusal } from '@/api/errors';
 import { type Edit, isSupersededBy, isTextEdit, type QueuedEdit } from '@/domain/edits';
 
 import { getRetryDelayMs } from './backoff';
-import type { EditStore, StoredEdit } from './editStore';
+import type { EditStore, LoadedEdits, StoredEdit } from './editStore';
 
 export interface QueueState {
   /** Not yet acknowledged, oldest first. */
   edits: readonly QueuedEdit[];
   refusedEdits: readonly StoredEdit[];
+  /** The stored edits that could not be read at launch, until the user dismisses the notice. */
+  unreadableCount: number;
   /** The last attempt to send failed, and another is scheduled. */
   isRetrying: boolean;
   /** Some edits exist only in memory. */
@@ -16,7 +18,7 @@ export interface QueueState {
 
 interface QueueOptions {
   store: EditStore;
-  storedEdits: readonly StoredEdit[];
+  loadedEdits: LoadedEdits;
   getTimeMs(): number;
   createId(): string;
   /** Sends the edit, and writes the response to the query cache. */
@@ -43,9 +45,11 @@ export class EditQueue {
   private lastSave = Promise.resolve();
 
   constructor(private readonly options: QueueOptions) {
+    const { edits, unreadableCount } = options.loadedEdits;
     this.state = {
-      edits: options.storedEdits.filter((edit) => !edit.refusalCode),
-      refusedEdits: options.storedEdits.filter((edit) => edit.refusalCode),
+      edits: edits.filter((edit) => !edit.refusalCode),
+      refusedEdits: edits.filter((edit) => edit.refusalCode),
+      unreadableCount,
       isRetrying: false,
       hasStorageError: false,
     };
@@ -101,6 +105,9 @@ export class EditQueue {
 
   dismissRefusals(): void {
     this.setEdits({ refusedEdits: [] });
+    this.setState({ unreadableCount: 0 });
+    // If this write fails, the notice repeats on the next launch.
+    this.options.store.markUnreadableReported().catch(() => undefined);
   }
 
   private async drainQueue(): Promise<void> {

@@ -9,7 +9,8 @@ interface SocketOptions {
   token: string;
   /** Called on every connection. Events sent before it were missed. */
   onReady(): void;
-  onPlanEvent(planId: string): void;
+  /** `status` is absent for a deleted plan. */
+  onPlanEvent(event: { planId: string; status?: string }): void;
   onUnauthorized(): void;
 }
 
@@ -18,7 +19,11 @@ const CONNECTION_TIMEOUT_MS = 20_000;
 // The server sends a heartbeat every 30 s. A mobile network can drop a socket without closing it.
 const IDLE_TIMEOUT_MS = 75_000;
 
-const messageSchema = z.object({ type: z.string(), planId: z.optional(z.string()) });
+const messageSchema = z.object({
+  type: z.string(),
+  planId: z.optional(z.string()),
+  status: z.optional(z.string()),
+});
 
 /** Receives the account's live events, and reconnects with backoff until it is closed. */
 export class EventSocket {
@@ -54,13 +59,13 @@ export class EventSocket {
 
   private handleMessage(data: string): void {
     this.setTimer(() => this.scheduleReconnection(), IDLE_TIMEOUT_MS);
-    const { type, planId } = messageSchema.parse(JSON.parse(data));
+    const { type, planId, status } = messageSchema.parse(JSON.parse(data));
     if (type === 'ready') {
       this.isReady = true;
       this.failureCount = 0;
       this.options.onReady();
     } else if (planId) {
-      this.options.onPlanEvent(planId);
+      this.options.onPlanEvent({ planId, status });
     }
   }
 

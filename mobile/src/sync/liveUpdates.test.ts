@@ -96,6 +96,19 @@ describe('the socket', () => {
     expect(phone.account.sync.planCache.getList()?.[0]?.percentDone).toBe(100);
   });
 
+  test.each(['generating', 'failed'] as const)(
+    'fetches only the list for a plan that is %s',
+    async (status) => {
+      const unfinishedPlan = createPlan({ status });
+      const phone = await startSync([unfinishedPlan]);
+
+      await phone.receiveEvent({ type: 'planChanged', planId: unfinishedPlan.id, status });
+
+      const routes = phone.server.requests.map(({ route }) => route);
+      expect(routes).toEqual(['GET /plans', 'GET /plans']);
+    },
+  );
+
   test("does not download the plan twice for this device's own tick", async () => {
     const phone = await startSync([plan]);
     const deliverResponse = phone.delayNextResponse('PATCH /tasks/:id');

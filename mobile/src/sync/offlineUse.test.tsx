@@ -52,6 +52,58 @@ test('an edit that the phone cannot store is reported', async () => {
   expect(await screen.findByText("This phone can't save changes")).toBeOnTheScreen();
 });
 
+test('an edit that met a 503 stays ticked, and is sent when the server recovers', async () => {
+  const { services, planServer } = await openHome();
+  services.server.handle('PATCH /tasks/:id', () => createErrorResponse(503, 'service_unavailable'));
+  await fireEvent.press(await findTask());
+  await screen.findByText('1 change waiting to send.');
+  expect(await findTask()).toBeChecked();
+
+  services.server.handle('PATCH /tasks/:id', planServer.handlers['PATCH /tasks/:id']);
+
+  await waitFor(() => expect(screen.queryByText(/waiting/)).toBeNull(), { timeout: 10_000 });
+  expect(planServer.plans[0]!.steps[0]!.tasks[0]!.done).toBe(true);
+});
+
+describe('a stored edit that cannot be read', () => {
+  async function restartWithUnreadableEdit() {
+    const { services, planServer, setOnline } = await openHome();
+    await setOnline(false);
+    await fireEvent.press(await findTask());
+    const { items } = services.keyValueStore;
+    const [key, ciphertext] = await waitFor(() => {
+      const entry = [...items].find(([name]) => name.includes('/edit/'));
+      expect(entry).toBeDefined();
+      return entry!;
+    });
+    items.set(key, 'corrupt');
+    await restartApp(services);
+    await screen.findByText(/couldn't read a change/);
+    return { services, planServer, repairEdit: () => items.set(key, ciphertext) };
+  }
+
+  test('is reported once', async () => {
+    const { services } = await restartWithUnreadableEdit();
+
+    await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+    await restartApp(services);
+
+    await findTask();
+    expect(screen.queryByText(/couldn't read a change/)).toBeNull();
+  });
+
+  test('is sent if a later launch can read it', async () => {
+    const { services, planServer, repairEdit } = await restartWithUnreadableEdit();
+    await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+
+    repairEdit();
+    await act(() => services.network.setOnline(true));
+    await restartApp(services);
+
+    await waitFor(() => expect(planServer.plans[0]!.steps[0]!.tasks[0]!.done).toBe(true));
+  });
+});
+
 describe('notes on a step that was deleted elsewhere', () => {
   async function showRefusalNotice() {
     const { services, planServer, setOnline } = await openHome();

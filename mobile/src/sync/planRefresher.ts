@@ -17,6 +17,7 @@ import {
 } from '@/api/queryKeys';
 import { findActivePlanId } from '@/domain/activePlan';
 import { toListItem } from '@/domain/planEdits';
+import { isUnfinished } from '@/domain/planList';
 
 import { SerialTask } from './serialTask';
 
@@ -32,8 +33,6 @@ interface RefresherOptions {
 const POLL_INTERVAL_MS = 1000;
 // No event announces a generation that times out while no worker is running.
 const POLL_INTERVAL_WITH_SOCKET_MS = 5000;
-
-const isFinished = ({ status }: PlanListItem) => status === 'ready' || status === 'archived';
 
 /** A 500 may concern one plan. Any other failure would repeat for the rest. */
 function ignoreServerError(error: unknown): void {
@@ -112,7 +111,7 @@ export class PlanRefresher {
 
   private getListSignature(): string | undefined {
     const items = this.options.planCache.getList();
-    return items?.map((item) => `${item.id}:${isFinished(item)}`).join();
+    return items?.map((item) => `${item.id}:${isUnfinished(item)}`).join();
   }
 
   /** A new, finished or deleted plan changes the drafts, the quota and the active plan. */
@@ -141,7 +140,7 @@ export class PlanRefresher {
     for (const { id } of new Set([...activeItems, ...items])) {
       const item = planCache.getList()?.find((currentItem) => currentItem.id === id);
       if (!this.unsubscribe) return;
-      if (item && this.isOutdated(item)) {
+      if (item && !isUnfinished(item) && this.isOutdated(item)) {
         await queryClient
           .query({ ...createPlanQuery(api, id), staleTime: 0, retry: false })
           .catch(ignoreServerError);

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PlanCache } from '@/api/plans/planCache';
 import type { Account } from '@/auth/account';
 import type { DeviceServices } from '@/device/services';
+import { isUnfinished } from '@/domain/planList';
 
 import { EditQueue } from './editQueue';
 import { EditStore } from './editStore';
@@ -27,7 +28,7 @@ export async function loadSync(
 
   const queue: EditQueue = new EditQueue({
     store,
-    storedEdits: await store.load(),
+    loadedEdits: await store.load(),
     getTimeMs: clock.getTimeMs,
     createId: crypto.createUuid,
     sendEdit: (edit) => sendEdit({ api, queryClient, planCache }, edit),
@@ -49,7 +50,8 @@ export async function loadSync(
     server,
     token,
     onReady: synchronizeAccount,
-    onPlanEvent: (planId) => refresher.refresh(planId),
+    // The list item holds everything that an unfinished plan has.
+    onPlanEvent: (event) => refresher.refresh(isUnfinished(event) ? undefined : event.planId),
     // The session ends on the 401 that this request receives.
     onUnauthorized: () => refresher.refresh(),
   });

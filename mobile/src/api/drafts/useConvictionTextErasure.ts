@@ -6,6 +6,7 @@ import type { Draft } from '../generated/schema';
 import { usePlans } from '../plans/usePlans';
 import { DRAFTS_QUERY_KEY } from '../queryKeys';
 import { useDrafts } from './useDrafts';
+import { isUnfinished } from '@/domain/planList';
 
 function markSubmitted(draft: Draft): Draft {
   const { convictionType: _erased, ...answers } = draft.answers;
@@ -22,10 +23,7 @@ export function useConvictionTextErasure(): void {
     const cachedDrafts = queryClient.getQueryData<Tagged<Draft[]>>(DRAFTS_QUERY_KEY)?.body;
     const needsErasure = (draft: Draft): boolean | undefined =>
       draft.status === 'draft' &&
-      plans?.some(
-        ({ assessmentId, status }) =>
-          assessmentId === draft.id && (status === 'ready' || status === 'archived'),
-      );
+      plans?.some((plan) => plan.assessmentId === draft.id && !isUnfinished(plan));
     if (!cachedDrafts?.some(needsErasure)) return;
     queryClient.setQueryData<Tagged<Draft[]>>(DRAFTS_QUERY_KEY, {
       etag: null,
