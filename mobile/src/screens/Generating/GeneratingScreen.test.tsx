@@ -15,7 +15,7 @@ const CONVICTION_TEXT = 'test offense';
 /** Opens section 6. POST /plans/generate creates a plan that stays queued until it is updated. */
 async function renderLastSection() {
   const services = createFakeServices();
-  const { plans } = installPlanServer(services.server, []);
+  const { plans, handlers } = installPlanServer(services.server, []);
   services.server.handle('POST /plans/generate', ({ body }) => {
     plans[0] = createPlan({
       ...plans[0],
@@ -38,7 +38,7 @@ async function renderLastSection() {
     const data = JSON.stringify({ type: 'planChanged', planId: plans[0]?.id, ...changes });
     await act(() => services.server.sockets.at(-1)?.onmessage?.({ data }));
   }
-  return { services, updatePlan, publishPlan };
+  return { services, handlers, updatePlan, publishPlan };
 }
 
 const READY_PLAN = { status: 'ready', title: 'A steady start', steps: [createStep()] } as Plan;
@@ -189,4 +189,44 @@ it('makes no claim about the quota when the request gets no response', async () 
 
   expect(await screen.findByText("Can't connect")).toBeOnTheScreen();
   expect(screen.getByText('Your answers are saved.')).toBeOnTheScreen();
+});
+
+it.each([
+  [503, 'service_unavailable'],
+  [504, 'server_error'],
+])('claims nothing about the quota when the request gets a %i', async (status, code) => {
+  const { services } = await renderLastSection();
+  services.server.handle('POST /plans/generate', () => createErrorResponse(status, code));
+
+  await submit();
+
+  expect(await screen.findByText('Your answers are saved.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+describe('a 503 during generation', () => {
+  async function startOutage() {
+    const { services, updatePlan, handlers } = await renderLastSection();
+    await submit();
+    await updatePlan({});
+    services.server.handle('GET /plans', () => createErrorResponse(503, 'service_unavailable'));
+    await screen.findByText(/^We can't check on the plan/, {}, { timeout: 10_000 });
+    const endOutage = () => services.server.handle('GET /plans', handlers['GET /plans']);
+    return { updatePlan, endOutage };
+  }
+
+  it('withdraws the promise of under a minute', async () => {
+    await startOutage();
+
+    expect(screen.queryByText(/less than a minute/)).toBeNull();
+  });
+
+  it('ends with the plan when the server recovers', async () => {
+    const { updatePlan, endOutage } = await startOutage();
+
+    await updatePlan(READY_PLAN);
+    endOutage();
+
+    expect(await findPlanDetail()).toBeOnTheScreen();
+  });
 });

@@ -29,7 +29,7 @@ export function GeneratingScreen({
   const { haptics } = useDevice();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { state, retry } = useGeneration(assessmentId);
+  const { state, hasPollError, retry } = useGeneration(assessmentId);
   const readyPlanId = state.status === 'ready' ? state.planId : undefined;
   const problem = state.status === 'stopped' ? state.problem : undefined;
   useAnnouncement(problem && t(`generating.problems.${problem}.title`));
@@ -49,24 +49,25 @@ export function GeneratingScreen({
   } as const;
 
   if (!problem) {
+    const isDelayed = !isOnline || hasPollError;
     return (
       <Screen {...frameProps}>
         <EmptyState
           illustration={<PulsingIcon />}
           title={t('generating.title')}
-          message={t('generating.status')}
+          message={t(isDelayed ? 'generating.delayedStatus' : 'generating.status')}
           style={styles.state}
         >
           <StageList currentStage={state.status === 'running' ? state.stage : 'scheduling'} />
-          {isOnline ? (
+          {!isDelayed ? (
             <Text variant="secondary" align="center">
               {t('generating.leaveHint')}
             </Text>
           ) : (
             <Banner
               tone="warning"
-              icon="wifi-off"
-              message={t('generating.offline')}
+              icon={isOnline ? 'cloud-sync-outline' : 'wifi-off'}
+              message={t(isOnline ? 'generating.pollFailed' : 'generating.offline')}
               style={styles.fullWidth}
             />
           )}

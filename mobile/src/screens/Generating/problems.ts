@@ -14,7 +14,7 @@ const FAILED_PLAN_VIEW = {
   reassurance: 'noPlanUsed',
 } as const;
 
-// A request that got no response may still have started a plan, so these claim nothing on quota.
+// A request with no response or a 5xx may have started a plan, so these claim nothing on quota.
 const NO_RESPONSE_VIEW = {
   icon: 'wifi-off',
   actions: ['retry'],
@@ -29,6 +29,7 @@ export const PROBLEM_VIEWS: Record<Problem, ProblemView> = {
   other: FAILED_PLAN_VIEW,
   offline: NO_RESPONSE_VIEW,
   unreachable: NO_RESPONSE_VIEW,
+  serverError: { ...NO_RESPONSE_VIEW, icon: 'alert-circle-outline' },
   quota: { icon: 'calendar-refresh-outline', actions: ['seePlans'], reassurance: 'answersSaved' },
   answers: { icon: 'pencil-outline', actions: ['changeAnswers'], reassurance: 'noPlanUsed' },
   missing: { icon: 'clipboard-text-outline', actions: ['seePlans'] },
@@ -42,6 +43,7 @@ export type Problem =
   | 'other'
   | 'offline'
   | 'unreachable'
+  | 'serverError'
   | 'quota'
   | 'answers'
   | 'missing';
@@ -53,7 +55,6 @@ const PROBLEM_BY_CODE: Record<string, Problem> = {
   model_rate_limited: 'busy',
   model_unreachable: 'busy',
   queue_unavailable: 'busy',
-  service_unavailable: 'busy',
   throttled: 'busy',
   empty_reply: 'badReply',
   invalid_reply: 'badReply',
@@ -71,5 +72,6 @@ export function getCodeProblem(code: string | null): Problem {
 
 export function getRequestProblem(error: Error, isOnline: boolean): Problem {
   if (isConnectionError(error)) return isOnline ? 'unreachable' : 'offline';
-  return getCodeProblem(error instanceof ApiError ? error.code : null);
+  if (!(error instanceof ApiError) || Number(error.status) >= 500) return 'serverError';
+  return getCodeProblem(error.code);
 }

@@ -5,6 +5,7 @@ import { useGeneratePlan } from '@/api/drafts/useGeneratePlan';
 import { isConnectionError } from '@/api/errors';
 import type { GenerationStage } from '@/api/generated/schema';
 import { usePlans } from '@/api/plans/usePlans';
+import { isUnfinished } from '@/domain/planList';
 
 import { getCodeProblem, getRequestProblem, type Problem } from './problems';
 
@@ -16,10 +17,12 @@ export type GenerationState =
 /** Requests the draft's plan on mount and follows it. The request is idempotent. */
 export function useGeneration(assessmentId: string): {
   state: GenerationState;
+  /** The last attempt to read the plan's status failed, so `state` may be outdated. */
+  hasPollError: boolean;
   retry: () => void;
 } {
   const isOnline = useIsOnline();
-  const plans = usePlans().data;
+  const { data: plans, error: pollError } = usePlans();
   const { mutate, data: requestedPlan, error } = useGeneratePlan();
   const plan = plans ? plans.find((item) => item.assessmentId === assessmentId) : requestedPlan;
 
@@ -33,7 +36,7 @@ export function useGeneration(assessmentId: string): {
   }, [isOnline]);
 
   function getState(): GenerationState {
-    if (plan?.status === 'ready' || plan?.status === 'archived') {
+    if (plan && !isUnfinished(plan)) {
       return { status: 'ready', planId: plan.id };
     }
     if (plan?.status === 'generating') return { status: 'running', stage: plan.generationStage };
@@ -42,5 +45,5 @@ export function useGeneration(assessmentId: string): {
     return { status: 'stopped', problem: plan ? getCodeProblem(plan.failureCode) : 'missing' };
   }
 
-  return { state: getState(), retry: () => mutate(assessmentId) };
+  return { state: getState(), hasPollError: pollError !== null, retry: () => mutate(assessmentId) };
 }
