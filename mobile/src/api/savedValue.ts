@@ -12,6 +12,13 @@ export function useSavedValue<Value>({ queryKey, defaultValue }: SavedValue<Valu
   return useQuery<Value>({ queryKey, queryFn: skipToken }).data ?? defaultValue;
 }
 
+export function getSavedValue<Value>(
+  { queryClient }: Account,
+  { queryKey, defaultValue }: SavedValue<Value>,
+): Value {
+  return queryClient.getQueryData<Value>(queryKey) ?? defaultValue;
+}
+
 export function updateSavedValue<Value>(
   { queryClient }: Account,
   { queryKey, defaultValue }: SavedValue<Value>,

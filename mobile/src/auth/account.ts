@@ -3,8 +3,10 @@ import type { AxiosInstance } from 'axios';
 
 import { createApiClient } from '@/api/client';
 import type { Session } from '@/api/generated/schema';
+import { UNSENT_PHOTOS } from '@/api/photos/photoCache';
 import { createQueryClient } from '@/api/queryClient';
 import { restoreSavedQueries, type SavedQueries } from '@/api/savedQueries';
+import { getSavedValue } from '@/api/savedValue';
 import { loadServerClock, type ServerClock } from '@/api/serverClock';
 import type { DeviceServices } from '@/device/services';
 import type { AccountStorage } from '@/storage/accountStorage';
@@ -47,4 +49,11 @@ export function unloadAccount(account: Account): void {
   account.sync.stop();
   account.savedQueries.stop();
   account.queryClient.clear();
+}
+
+/** True when the phone holds the only copy of an edit or a photo. */
+export function hasUnsentData(account: Account): boolean {
+  const { edits, refusedEdits, unreadableCount } = account.sync.queue.getState();
+  const photos = getSavedValue(account, UNSENT_PHOTOS);
+  return edits.length + refusedEdits.length + unreadableCount + photos.length > 0;
 }

@@ -1,7 +1,11 @@
 import { createErrorResponse, FakeResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
+import { USER_ID } from '@test/profile';
 import { getAccount, restartSession, signIn } from '@test/session';
 import * as z from 'zod/mini';
+
+import { UNSENT_PHOTOS } from '@/api/photos/photoCache';
+import { updateSavedValue } from '@/api/savedValue';
 
 async function signInWithNote() {
   const services = createFakeServices();
@@ -75,6 +79,45 @@ test('another user on the same phone cannot read the data', async () => {
   const { services } = await signInWithNote();
 
   expect(await readNote(await signIn(services, 'other-user-id'))).toBeUndefined();
+});
+
+describe("another user's sign-in after a session expired", () => {
+  async function switchUser(services, manager) {
+    services.server.handle('GET /profile', () => createErrorResponse(401, 'authentication_failed'));
+    await expect(getAccount(manager).api.get('/profile')).rejects.toMatchObject({ status: 401 });
+    await signIn(services, 'other-user-id');
+  }
+
+  test("erases the first user's key and data", async () => {
+    const { services, manager } = await signInWithNote();
+
+    await switchUser(services, manager);
+
+    const keys = [...services.keyValueStore.items.keys(), ...services.secureStore.items.keys()];
+    expect(keys.filter((key) => key.includes(USER_ID))).toEqual([]);
+  });
+
+  test('retains an unsent edit', async () => {
+    const { services, manager } = await signInWithNote();
+    const { queue } = getAccount(manager).sync;
+    queue.enqueue({ type: 'profile', changes: { county: 'Durham' } });
+    await queue.flush();
+
+    await switchUser(services, manager);
+
+    expect(getAccount(await signIn(services)).sync.queue.getState().edits).toHaveLength(1);
+  });
+
+  test('retains the data while a photo is unsent', async () => {
+    const { services, manager } = await signInWithNote();
+    const account = getAccount(manager);
+    updateSavedValue(account, UNSENT_PHOTOS, () => [{ id: '1', stepId: '2', failure: null }]);
+    await account.savedQueries.flush(UNSENT_PHOTOS.queryKey);
+
+    await switchUser(services, manager);
+
+    expect(await readNote(await signIn(services))).toBe('marker text');
+  });
 });
 
 test('the clock offset survives a restart', async () => {

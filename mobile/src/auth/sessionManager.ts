@@ -8,9 +8,9 @@ import {
   openAccountStorage,
 } from '@/storage/accountStorage';
 
-import { type Account, loadAccount, unloadAccount } from './account';
+import { type Account, hasUnsentData, loadAccount, unloadAccount } from './account';
 
-/** `unconfirmed` follows a 401, which means either that the account is gone or the token revoked. */
+/** `unconfirmed` follows a 401, which means that either the account or its token was deleted. */
 type DeletionOutcome = 'confirmed' | 'unconfirmed';
 
 type SignedOutState = { status: 'signedOut'; hasExpired: boolean; deletion?: DeletionOutcome };
@@ -52,13 +52,15 @@ export class SessionManager {
       this.setState({ status: 'signedOut', hasExpired: storage !== null });
       await secureStore.removeItem(TOKEN_KEY);
     } catch {
-      // Stored data is left in place, and opens again when the same user signs in.
+      // Stored data is retained, and opens again when the same user signs in.
       this.setState({ status: 'signedOut', hasExpired: false });
     }
   }
 
   /** Starts the session that sign-in or sign-up returned. */
   async start(session: Session): Promise<void> {
+    // A failure leaves the previous data encrypted, and must not prevent this sign-in.
+    await this.erasePreviousAccount(session.userId).catch(() => undefined);
     const storage =
       (await openAccountStorage(this.services, session.userId)) ??
       (await createAccountStorage(this.services, session.userId));
@@ -89,6 +91,26 @@ export class SessionManager {
       this.services.keyValueStore.removeItem(USER_ID_KEY),
       account.storage.erase(),
     ]);
+  }
+
+  /**
+   * Erases what an expired session of another user left, unless some of it is unsent. That account
+   * may have been deleted on another device, so that its user can never sign out here.
+   */
+  private async erasePreviousAccount(nextUserId: string): Promise<void> {
+    const userId = await this.services.keyValueStore.getItem(USER_ID_KEY);
+    if (!userId || userId === nextUserId) return;
+    const storage = await openAccountStorage(this.services, userId);
+    if (!storage) return;
+    const account = await loadAccount(
+      this.services,
+      { userId, token: '' },
+      storage,
+      () => undefined,
+    );
+    const shouldRetain = hasUnsentData(account);
+    unloadAccount(account);
+    if (!shouldRetain) await storage.erase();
   }
 
   private async activate(session: Session, storage: AccountStorage): Promise<void> {
