@@ -12,6 +12,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Testing Library waits one macrotask before it unmounts, in which the timers of React Navigation
+// and VirtualizedList would update state outside act().
+afterEach(require('@testing-library/react-native/pure').cleanup);
+
 // A query's garbage-collection timer outlives its test, and must not keep Jest running.
 require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

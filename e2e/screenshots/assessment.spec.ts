@@ -2,15 +2,10 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createDraft, createUser, generatePlan, getDate } from '../support/api';
 import { setOnline, signIn } from '../support/app';
-import {
-  chooseCounty,
-  chooseDate,
-  chooseOption,
-  failNextGeneration,
-  pressButton,
-} from '../support/assessment';
+import { chooseCounty, chooseDate, failNextGeneration } from '../support/assessment';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
+import { chooseOption, pressButton } from '../support/interactions';
 
 async function openLastSection(page: Page, answers: object = {}) {
   const user = await createUser();

@@ -8,10 +8,10 @@ import {
   getResourceRows,
   grantLocation,
   openDirectory,
-  pickCounty,
   RALEIGH,
   searchDirectory,
 } from '../support/directory';
+import { pickCounty } from '../support/interactions';
 
 async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name }).first().click();

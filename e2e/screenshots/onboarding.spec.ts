@@ -1,12 +1,10 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { createEmail, createUser, PASSWORD, runServerCode } from '../support/api';
 import { openApp, setOnline, signIn } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../support/interactions';
 
 test('Welcome and Role Select', async ({ page }) => {
   await openApp(page);

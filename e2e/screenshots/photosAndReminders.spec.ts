@@ -2,9 +2,9 @@ import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { pressButton } from '../support/assessment';
 import { captureScreen } from '../support/capture';
 import { choosePhoto, drawCardImage, signInOnStep } from '../support/photos';
+import { pressButton } from '../support/interactions';
 
 async function captureCentered(page: Page, locator: Locator, name: string) {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));

@@ -9,9 +9,10 @@ import {
   type TestUser,
 } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { chooseDate, failNextGeneration, pressButton } from '../support/assessment';
+import { chooseDate, failNextGeneration } from '../support/assessment';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
+import { pressButton } from '../support/interactions';
 
 const ANSWERS = {
   needs: ['housing', 'employment', 'health', 'legal', 'financial'],

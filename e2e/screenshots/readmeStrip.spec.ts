@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import { createUser, generatePlan, getDate } from '../support/api';
 import { openTab, signIn } from '../support/app';
-import { pressButton } from '../support/assessment';
 import { ROOT_DIRECTORY } from '../support/environment';
+import { pressButton } from '../support/interactions';
 
 const OUTPUT_PATH = join(ROOT_DIRECTORY, 'docs', 'images', 'screens.png');
 const MAX_FILE_BYTES = 400_000;

@@ -1,12 +1,10 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { createUser } from '../support/api';
 import { setOnline } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { openSettings } from '../support/settings';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../support/interactions';
 
 test.beforeEach(async ({ page }) => {
   await openSettings(page, await createUser({ role: 'self', county: 'Wake' }));

@@ -2,9 +2,9 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { pressButton } from '../support/assessment';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
+import { pressButton } from '../support/interactions';
 
 async function openHome(page: Page) {
   const user = await createUser();

@@ -1,14 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getDate, runServerCode, type TestUser } from './api';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function chooseOption(page: Page, name: string | RegExp) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
+import { chooseOption, pickCounty, pressButton } from './interactions';
 
 export async function chooseDate(page: Page, date: string, label = /^(Release|Separation) date/) {
   await pressButton(page, label);
@@ -18,8 +11,7 @@ export async function chooseDate(page: Page, date: string, label = /^(Release|Se
 
 export async function chooseCounty(page: Page, county: string) {
   await pressButton(page, /^County/);
-  await page.getByRole('searchbox', { name: 'Search counties' }).fill(county);
-  await chooseOption(page, county);
+  await pickCounty(page, county);
 }
 
 /** Starts from Home, and stops on section 3 once the county is chosen. */

@@ -18,11 +18,6 @@ export async function grantLocation(page: Page, position: typeof RALEIGH) {
   await page.context().setGeolocation(position);
 }
 
-export async function pickCounty(page: Page, county: string) {
-  await page.getByRole('searchbox', { name: 'Search counties' }).fill(county);
-  await page.getByRole('radio', { name: county, exact: true }).click();
-}
-
 export async function searchDirectory(page: Page, text: string) {
   await page.getByRole('searchbox', { name: 'Search for help' }).fill(text);
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createUser, generatePlan } from './api';
 import { signIn } from './app';
-import { pressButton } from './assessment';
+import { pressButton } from './interactions';
 
 /** Draws a 12-megapixel picture of a card on a table. */
 export async function drawCardImage(page: Page, title = 'APPOINTMENT', tableColor = '#8a6f55') {

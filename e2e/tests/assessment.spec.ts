@@ -3,7 +3,8 @@ import { expect, test } from '@playwright/test';
 import type { Plan } from '../../mobile/src/api/generated/schema';
 import { createDraft, createUser, generatePlan, getDate, getJson } from '../support/api';
 import { signIn } from '../support/app';
-import { answerThroughCounty, failNextGeneration, pressButton } from '../support/assessment';
+import { answerThroughCounty, failNextGeneration } from '../support/assessment';
+import { pressButton } from '../support/interactions';
 
 test('the assessment resumes at section 3 after the app is killed', async ({ page }) => {
   await signIn(page, await createUser());

@@ -7,9 +7,9 @@ import {
   getResourceRows,
   grantLocation,
   openDirectory,
-  pickCounty,
   searchDirectory,
 } from '../support/directory';
+import { pickCounty } from '../support/interactions';
 
 test('acceptance 7: Housing and the veteran toggle list only those resources in Wake', async ({
   page,

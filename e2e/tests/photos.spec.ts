@@ -2,8 +2,8 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { getJson } from '../support/api';
 import { setOnline } from '../support/app';
-import { pressButton } from '../support/assessment';
 import { choosePhoto, drawCardImage, openFirstStep, signInOnStep } from '../support/photos';
+import { pressButton } from '../support/interactions';
 
 const getThumbnail = (page: Page) =>
   page.getByRole('button', { name: 'Open photo 1', exact: true });

@@ -9,7 +9,8 @@ import {
   type TestUser,
 } from '../support/api';
 import { signIn } from '../support/app';
-import { chooseDate, chooseOption, pressButton } from '../support/assessment';
+import { chooseDate } from '../support/assessment';
+import { chooseOption, pressButton } from '../support/interactions';
 
 async function openPlan(page: Page, user: TestUser) {
   await signIn(page, user);

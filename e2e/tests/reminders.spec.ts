@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, signIn } from '../support/app';
-import { pressButton } from '../support/assessment';
+import { pressButton } from '../support/interactions';
 
 const getSchedule = (page: Page): Promise<{ timeMs: number; body: string }[]> =>
   page.evaluate(() => JSON.parse(localStorage.getItem('notifications/scheduled') ?? '[]'));

@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan, getDate, getJson, type TestUser } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { pressButton } from '../support/assessment';
+import { pressButton } from '../support/interactions';
 
 const findDueTask = (plan: any) =>
   plan.steps.flatMap((step: any) => step.tasks).find((task: any) => task.dueDate === getDate());

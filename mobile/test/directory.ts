@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Resource } from '@/api/generated/schema';
 import { isInServiceArea } from '@/domain/resources';
 
 import { createErrorResponse } from './fakes/server';
 import type { FakeServices } from './fakeServices';
+import { press } from './interactions';
 import { renderSignedInApp } from './renderApp';
 
 /** Serves `resources` by county and by id. Every search returns `searchResults`. */
@@ -25,11 +24,7 @@ export function installResourceServer(
   );
 }
 
-export async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function openDirectory(services: FakeServices) {
   await renderSignedInApp(services);
-  await pressControl('tab', 'Directory');
+  await press('tab', 'Directory');
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Plan, Profile } from '@/api/generated/schema';
@@ -10,16 +10,6 @@ import { renderSignedInApp } from './renderApp';
 
 export const getDate = (dayOffset: number) =>
   addCalendarDays(toCalendarDate(new Date()), dayOffset);
-
-export async function press(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function chooseDate(label: RegExp, date: string) {
-  await press('button', label);
-  await fireEvent.changeText(await screen.findByLabelText('Date'), date);
-  await press('button', 'Done');
-}
 
 /** Opens Home. `serverPlans` is the server's mutable state. */
 export async function renderHome(plans: Plan[], profile: Partial<Profile> = {}) {

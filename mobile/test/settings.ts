@@ -1,11 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createFakeServices } from './fakeServices';
+import { press } from './interactions';
 import { renderSignedInApp } from './renderApp';
-
-export async function press(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 export async function openSettings(services = createFakeServices()) {
   await renderSignedInApp(services);

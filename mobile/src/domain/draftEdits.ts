@@ -2,7 +2,7 @@ import type { Draft } from '@/api/generated/schema';
 
 import { formatEditTime, type QueuedEdit } from './edits';
 
-/** Returns `drafts` with `draft` first, in place of its previous version. */
+/** Returns `drafts` with `draft` first, replacing its previous version. */
 export function replaceDraft(drafts: readonly Draft[], draft: Draft): Draft[] {
   return [draft, ...drafts.filter(({ id }) => id !== draft.id)];
 }
@@ -14,7 +14,6 @@ function applyEdit(drafts: Draft[], edit: QueuedEdit): Draft[] {
   return replaceDraft(drafts, {
     ...edit.content,
     id: edit.draftId,
-    subjectLabel: edit.content.subjectLabel ?? '',
     status: 'draft',
     updatedAt: formatEditTime(edit),
   });

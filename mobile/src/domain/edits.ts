@@ -1,5 +1,4 @@
 import type {
-  DraftSaveRequest,
   PatchedPlanEditRequest,
   PatchedStepEditRequest,
   PatchedTaskEditRequest,
@@ -7,10 +6,11 @@ import type {
   Resource,
 } from '@/api/generated/schema';
 
+import type { DraftContent } from './assessment';
+
 export type PlanChanges = Omit<PatchedPlanEditRequest, 'editedAt'>;
 export type StepChanges = Omit<PatchedStepEditRequest, 'editedAt'>;
 export type TaskChanges = Omit<PatchedTaskEditRequest, 'editedAt'>;
-export type DraftContent = Omit<DraftSaveRequest, 'updatedAt'>;
 
 /** A change that can be made without a connection. */
 export type Edit =

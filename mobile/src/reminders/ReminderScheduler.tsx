@@ -32,7 +32,7 @@ function AccountReminders({ writer }: { writer: NotificationWriter }): null {
 
   useEffect(() => {
     if (choice !== 'on' || isPermitted === false || plan === null) return writer.setSchedule([]);
-    // While either is loading, the last schedule stays in place.
+    // While either is loading, the last schedule is retained.
     if (!plan || !isPermitted) return;
 
     const updateSchedule = (): void =>

@@ -3,21 +3,16 @@ import { installPlanServer } from '@test/fakes/planServer';
 import { createErrorResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
 import { createPlan, createStep, createTask } from '@test/fixtures/plans';
+import { press } from '@test/interactions';
 import { renderOpenDraft } from '@test/openDraft';
-import { renderHome } from '@test/planScreens';
+import { getDate, renderHome } from '@test/planScreens';
 import { renderApp, renderSignedInApp, restartApp } from '@test/renderApp';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addCalendarDays, toCalendarDate } from '@/domain/calendarDate';
 import { toInstant } from '@/domain/timeOfDay';
 
-const getDate = (dayOffset) => addCalendarDays(toCalendarDate(new Date()), dayOffset);
 const getTimeMs = (dayOffset, time = '09:00') => toInstant(time, getDate(dayOffset)).getTime();
-
-async function press(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function renderWithPlan(permissionOptions = {}) {
   const notifications = createFakeNotifications(permissionOptions);

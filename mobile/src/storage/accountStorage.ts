@@ -4,7 +4,7 @@ import type { KeyValueStore } from '@/device/keyValueStore';
 import type { SecureStore } from '@/device/secureStore';
 
 /** Encrypted binary values. */
-export interface ByteStorage {
+interface ByteStorage {
   /** Resolves to undefined for an absent value, and rejects for an unreadable one. */
   read(name: string): Promise<Uint8Array | undefined>;
   write(name: string, bytes: Uint8Array): Promise<void>;

@@ -56,7 +56,7 @@ export function RefusalNotice(): ReactNode {
     edit.type === 'step' && edit.changes.notes ? [{ id: edit.id, notes: edit.changes.notes }] : [],
   );
   const dismissNotice = () => queue.dismissRefusals();
-  // A stray tap outside the sheet must not discard notes, so they return on the next launch.
+  // An accidental tap outside the sheet must not discard notes, so they return on the next launch.
   const closeNotice = noteEdits.length > 0 ? () => setHiddenEdits(refusedEdits) : dismissNotice;
   return (
     <Sheet

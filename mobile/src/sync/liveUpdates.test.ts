@@ -49,7 +49,7 @@ describe('saved copies', () => {
     expect(routes).toEqual(['GET /plans', `GET /plans/${plan.id}`]);
   });
 
-  test('a plan that fails to load does not hold up the others', async () => {
+  test('a plan that fails to load does not block the others', async () => {
     const phone = await startSync([]);
     const brokenPlan = createPlan();
     phone.planServer.plans.push(brokenPlan, plan);

@@ -33,7 +33,7 @@ test('a task ticked offline is saved on the phone, and reaches the server on rec
   await waitFor(() => expect(screen.queryByText(/waiting/)).toBeNull());
 });
 
-test('an edit that the server cannot take yet is shown as waiting', async () => {
+test('an edit that the server cannot accept yet is shown as waiting', async () => {
   const { services } = await openHome();
   services.server.handle('PATCH /tasks/:id', () => createErrorResponse(503, 'service_unavailable'));
 
@@ -52,7 +52,7 @@ test('an edit that the phone cannot store is reported', async () => {
   expect(await screen.findByText("This phone can't save changes")).toBeOnTheScreen();
 });
 
-test('an edit that met a 503 stays ticked, and is sent when the server recovers', async () => {
+test('an edit that received a 503 stays ticked, and is sent when the server recovers', async () => {
   const { services, planServer } = await openHome();
   services.server.handle('PATCH /tasks/:id', () => createErrorResponse(503, 'service_unavailable'));
   await fireEvent.press(await findTask());

@@ -1,9 +1,10 @@
-import type { DraftContent } from '@/domain/edits';
+import type { DraftContent } from '@/domain/assessment';
 
 import { useSync } from './useSync';
 
 interface DraftEdits {
   saveDraft(draftId: string, content: DraftContent): void;
+  /** Also deletes the draft's failed plan. */
   deleteDraft(draftId: string): void;
 }
 

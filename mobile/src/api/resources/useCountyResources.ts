@@ -7,7 +7,7 @@ import type { County, Resource } from '../generated/schema';
 import { resourceKeys } from './queryKeys';
 
 /** Every saved county is decrypted at launch, so their number is limited. */
-export const MAX_SAVED_COUNTY_COUNT = 5;
+const MAX_SAVED_COUNTY_COUNT = 5;
 
 /** Returns the counties that have a saved copy, most recently fetched first. */
 export function listSavedCounties(queryClient: QueryClient): County[] {

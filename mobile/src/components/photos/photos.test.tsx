@@ -4,6 +4,7 @@ import { installPlanServer } from '@test/fakes/planServer';
 import { createErrorResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
+import { press } from '@test/interactions';
 import { renderSignedInApp, restartApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -11,13 +12,9 @@ const PHOTO_BASE64 = Buffer.from(PHOTO_BYTES).toString('base64');
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-async function pressButton(name) {
-  await fireEvent.press(await findButton(name));
-}
-
 async function openStep() {
-  await pressButton(/^Open plan/);
-  await pressButton(/^Open step/);
+  await press('button', /^Open plan/);
+  await press('button', /^Open step/);
 }
 
 async function renderStep({ photoIds = [], ...permissionOptions } = {}) {
@@ -41,9 +38,9 @@ async function renderStepWithLoadedPhoto() {
 }
 
 async function deleteFirstPhoto() {
-  await pressButton(/^Open photo 1/);
-  await pressButton('Delete photo');
-  await pressButton('Delete');
+  await press('button', /^Open photo 1/);
+  await press('button', 'Delete photo');
+  await press('button', 'Delete');
 }
 
 const waitForNoFiles = ({ fileStore }) => waitFor(() => expect(fileStore.items.size).toBe(0));
@@ -52,7 +49,7 @@ describe('adding', () => {
   test('uploads a camera photo and shows it without downloading it', async () => {
     const { services, jpegsById } = await renderStep();
 
-    await pressButton('Take photo');
+    await press('button', 'Take photo');
 
     await findButton('Open photo 1');
     expect([...jpegsById.values()].map((jpeg) => [...jpeg])).toEqual([[...PHOTO_BYTES]]);
@@ -62,9 +59,9 @@ describe('adding', () => {
   test('explains a denied camera permission, and still allows choosing', async () => {
     const { services } = await renderStep({ permissionAfterRequest: 'blocked' });
 
-    await pressButton('Take photo');
+    await press('button', 'Take photo');
     await screen.findByText(/^The camera is off/);
-    await pressButton('Choose photo');
+    await press('button', 'Choose photo');
 
     await findButton('Open photo 1');
     expect(services.photoPicker.pickPhoto.mock.calls).toEqual([['library']]);
@@ -74,7 +71,7 @@ describe('adding', () => {
     const { services } = await renderStep();
     jest.spyOn(services.fileStore, 'setItem').mockRejectedValue(new Error('No space left'));
 
-    await pressButton('Choose photo');
+    await press('button', 'Choose photo');
 
     expect(await screen.findByText(/Your phone may be full/)).toBeOnTheScreen();
   });
@@ -82,7 +79,7 @@ describe('adding', () => {
   test('keeps a photo taken offline through a restart, and sends it on reconnection', async () => {
     const { services, jpegsById } = await renderStep();
     await act(() => services.network.setOnline(false));
-    await pressButton('Take photo');
+    await press('button', 'Take photo');
     await findButton('Open photo 1, Not sent');
 
     await restartApp(services);
@@ -97,11 +94,11 @@ describe('adding', () => {
     services.server.handle('POST /steps/:id/attachments', () =>
       createErrorResponse(409, 'storage_limit_reached'),
     );
-    await pressButton('Choose photo');
+    await press('button', 'Choose photo');
     await screen.findByText(/^Your photo space is full \(200 MB\)/);
     const jpegsById = installAttachmentServer(services.server);
 
-    await pressButton('Retry');
+    await press('button', 'Retry');
 
     await findButton('Open photo 1');
     expect(jpegsById.size).toBe(1);
@@ -123,7 +120,7 @@ describe("the phone's copy", () => {
 
     await restartApp(services);
     await openStep();
-    await pressButton('Open photo 1');
+    await press('button', 'Open photo 1');
 
     expect(await screen.findByLabelText('Photo 1 of 1')).toHaveProp('source', {
       uri: `data:image/jpeg;base64,${PHOTO_BASE64}`,
@@ -175,13 +172,13 @@ describe("the phone's copy", () => {
   test('is erased on sign-out, which first warns of an unsent photo', async () => {
     const { services } = await renderStep();
     await act(() => services.network.setOnline(false));
-    await pressButton('Take photo');
+    await press('button', 'Take photo');
     await findButton('Open photo 1, Not sent');
     await restartApp(services);
     await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
 
-    await pressButton(/^Sign out/);
-    await pressButton('Sign out anyway');
+    await press('button', /^Sign out/);
+    await press('button', 'Sign out anyway');
 
     await waitForNoFiles(services);
   });

@@ -2,6 +2,7 @@ import { installDraftServer } from '@test/fakes/draftServer';
 import { createFakeLocation, POSITIONS } from '@test/fakes/location';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { createDraft } from '@test/fixtures/drafts';
+import { press } from '@test/interactions';
 import { renderOpenDraft } from '@test/openDraft';
 import { renderSignedInApp, restartApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -9,10 +10,6 @@ import { BackHandler } from 'react-native';
 
 import { MAX_OPEN_DRAFT_COUNT } from '@/domain/assessment';
 import { toCalendarDate } from '@/domain/calendarDate';
-
-async function press(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 const findSection = (section: number) => screen.findByText(`Step ${section} of 6`);
 

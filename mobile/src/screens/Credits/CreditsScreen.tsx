@@ -34,7 +34,7 @@ function DirectoryCredits(): ReactElement {
     return error ? <ErrorBanner error={error} onRetry={() => void refetch()} /> : <SkeletonRows />;
   }
   if (credits.length === 0) return <Text variant="secondary">{t('credits.empty')}</Text>;
-  // Dozens of publishers require no credit line, and a row for each would bury those that do.
+  // Most publishers require no attribution. They share one row, after those that do.
   const attributedCredits = credits.filter(({ attributions }) => attributions.length > 0);
   const otherCredits = credits.filter(({ attributions }) => attributions.length === 0);
   return (

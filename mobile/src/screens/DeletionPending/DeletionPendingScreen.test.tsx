@@ -1,7 +1,8 @@
 import { createErrorResponse } from '@test/fakes/server';
 import type { FakeServices } from '@test/fakeServices';
+import { press } from '@test/interactions';
 import { restartApp } from '@test/renderApp';
-import { openSettings, press } from '@test/settings';
+import { openSettings } from '@test/settings';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DELETION_RETRY_INTERVAL_MS } from '@/api/account/useAccountDeletion';

@@ -1,8 +1,9 @@
-import { installResourceServer, openDirectory, pressControl } from '@test/directory';
+import { installResourceServer, openDirectory } from '@test/directory';
 import { createFakeLocation, POSITIONS } from '@test/fakes/location';
 import { createErrorResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
 import { createResource } from '@test/fixtures/resources';
+import { press } from '@test/interactions';
 import { restartApp } from '@test/renderApp';
 import { getAccount, restartSession } from '@test/session';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -61,7 +62,7 @@ describe('county', () => {
     const services = createServices({ county: null });
     await openDirectory(services);
 
-    await pressControl('radio', 'Alamance');
+    await press('radio', 'Alamance');
 
     await waitFor(() =>
       expect(services.server.getRequests('PUT /profile')[0]?.body.county).toBe('Alamance'),
@@ -77,7 +78,7 @@ describe('county', () => {
   test('a denied permission falls back to the picker', async () => {
     await openDirectory(createServices({}, { permissionAfterRequest: 'denied' }));
 
-    await pressControl('button', 'Show distances');
+    await press('button', 'Show distances');
 
     expect(await screen.findByText(/^Location is off/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Alamance' })).toBeOnTheScreen();
@@ -88,7 +89,7 @@ describe('county', () => {
     services.location.getPosition.mockRejectedValue(new Error('location is unavailable'));
     await openDirectory(services);
 
-    await pressControl('button', 'Show distances');
+    await press('button', 'Show distances');
 
     expect(await screen.findByText(/^We couldn't find where you are/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Alamance' })).toBeOnTheScreen();
@@ -100,7 +101,7 @@ describe('county', () => {
     await screen.findByText(/near a county line/);
     expect(screen.getByRole('button', { name: /^Dare County/ })).toBeOnTheScreen();
 
-    await pressControl('button', 'Yes');
+    await press('button', 'Yes');
 
     expect(screen.getByRole('button', { name: /^(Wake|Durham) County/ })).toBeOnTheScreen();
   });
@@ -112,7 +113,7 @@ describe('results', () => {
     await openDirectory(services);
     await screen.findByText('Pine Shelter');
 
-    await pressControl('radio', 'Health');
+    await press('radio', 'Health');
 
     expect(screen.queryByText('Pine Shelter')).toBeNull();
     expect(services.server.getRequests('GET /resources')).toHaveLength(1);
@@ -122,7 +123,7 @@ describe('results', () => {
     await openDirectory(createServices({ isVeteran: true }));
     await screen.findByText('1 place in Wake County');
 
-    await pressControl('button', 'Show all');
+    await press('button', 'Show all');
 
     expect(screen.getByText('3 places in Wake County')).toBeOnTheScreen();
   });
@@ -132,7 +133,7 @@ describe('results', () => {
     await screen.findByText('Oak Clinic');
     expect(screen.queryByText('State Hotline')).toBeNull();
 
-    await pressControl('button', /^Also serves Wake County/);
+    await press('button', /^Also serves Wake County/);
 
     expect(await screen.findByText('State Hotline')).toBeOnTheScreen();
   });
@@ -148,7 +149,7 @@ describe('results', () => {
     const services = createServices();
     await openDirectory(services);
 
-    await pressControl('button', /^Call Entry Line/);
+    await press('button', /^Call Entry Line/);
 
     expect(services.links.openUrl).toHaveBeenCalledWith('tel:+19195550142');
   });
@@ -156,7 +157,7 @@ describe('results', () => {
   test('the map counts the results that have no pin', async () => {
     await openDirectory(createServices());
 
-    await pressControl('tab', 'Map');
+    await press('tab', 'Map');
 
     expect(await screen.findByText('2 have no pin on the map')).toBeOnTheScreen();
   });
@@ -189,7 +190,7 @@ describe('search and offline use', () => {
     await screen.findByText('Oak Clinic');
     await act(() => services.network.setOnline(false));
     await restartApp(services);
-    await pressControl('tab', 'Directory');
+    await press('tab', 'Directory');
 
     await searchFor('pine');
 
@@ -203,8 +204,8 @@ describe('search and offline use', () => {
     await screen.findByText('Oak Clinic');
 
     for (const county of ['Alamance', 'Alexander', 'Alleghany', 'Anson', 'Ashe']) {
-      await pressControl('button', /County, change$/);
-      await pressControl('radio', county);
+      await press('button', /County, change$/);
+      await press('radio', county);
       await screen.findByText(`None listed in ${county} County`);
     }
 
@@ -223,9 +224,9 @@ describe('search and offline use', () => {
     await openDirectory(services);
     await screen.findByText('Oak Clinic');
     await act(() => services.network.setOnline(false));
-    await pressControl('button', /^Wake County/);
+    await press('button', /^Wake County/);
 
-    await pressControl('radio', 'Alamance');
+    await press('radio', 'Alamance');
 
     expect(
       await screen.findByText('Open saved Wake County', {}, { timeout: 5000 }),

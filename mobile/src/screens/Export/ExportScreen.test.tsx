@@ -1,10 +1,10 @@
+import { press } from '@test/interactions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { installPlanServer } from '@test/fakes/planServer';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { createResource } from '@test/fixtures/resources';
-import { press } from '@test/planScreens';
 import { renderSignedInApp } from '@test/renderApp';
 
 const shelter = createResource({ name: 'Test Shelter', phone: '919-555-0133' });

@@ -2,6 +2,7 @@ import { installPlanServer } from '@test/fakes/planServer';
 import { createErrorResponse, FakeResponse } from '@test/fakes/server';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
+import { press } from '@test/interactions';
 import { renderOpenDraft } from '@test/openDraft';
 import { getAccount, restartSession } from '@test/session';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -43,9 +44,7 @@ async function renderLastSection() {
 
 const READY_PLAN = { status: 'ready', title: 'A steady start', steps: [createStep()] } as Plan;
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-const submit = () => pressButton('Make the plan');
+const submit = () => press('button', 'Make the plan');
 const findPlanDetail = () => screen.findByRole('button', { name: 'Export' }, { timeout: 5000 });
 
 async function readStoredText(services: FakeServices) {
@@ -91,7 +90,7 @@ it('returns from the plan to Home, not to the assessment', async () => {
   await publishPlan(READY_PLAN);
   await findPlanDetail();
 
-  await pressButton('Back');
+  await press('button', 'Back');
 
   expect(await screen.findByRole('button', { name: /^Open plan/ })).toBeOnTheScreen();
 });
@@ -99,7 +98,7 @@ it('returns from the plan to Home, not to the assessment', async () => {
 it('erases the conviction text when the plan becomes ready after the user left', async () => {
   const { services, publishPlan } = await renderLastSection();
   await submit();
-  await pressButton('Close');
+  await press('button', 'Close');
   expect(await readStoredText(services)).toContain(CONVICTION_TEXT);
   services.server.handle('GET /drafts', () => createErrorResponse(503, 'service_unavailable'));
 
@@ -129,7 +128,7 @@ it('makes the plan on Retry after a failure', async () => {
   await submit();
   await publishPlan({ status: 'failed', failureCode: 'timeout' });
 
-  await pressButton('Retry');
+  await press('button', 'Retry');
 
   await publishPlan(READY_PLAN);
   expect(await findPlanDetail()).toBeOnTheScreen();
@@ -174,7 +173,7 @@ it('leads back to the assessment when the server refuses the answers', async () 
   await submit();
   await screen.findByText('One answer needs another look');
 
-  await pressButton('Change my answers');
+  await press('button', 'Change my answers');
 
   expect(await screen.findByText('Step 6 of 6')).toBeOnTheScreen();
 });
@@ -215,7 +214,7 @@ describe('a 503 during generation', () => {
     return { updatePlan, endOutage };
   }
 
-  it('withdraws the promise of under a minute', async () => {
+  it('hides the time estimate', async () => {
     await startOutage();
 
     expect(screen.queryByText(/less than a minute/)).toBeNull();

@@ -1,7 +1,8 @@
 import { createErrorResponse } from '@test/fakes/server';
 import { createPlan, createStep, createTask } from '@test/fixtures/plans';
 import { createResource } from '@test/fixtures/resources';
-import { press, renderHome, returnToForeground } from '@test/planScreens';
+import { press } from '@test/interactions';
+import { renderHome, returnToForeground } from '@test/planScreens';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Plan } from '@/api/generated/schema';

@@ -1,5 +1,6 @@
 import { createPlan, createStep } from '@test/fixtures/plans';
-import { chooseDate, getDate, press, renderHome } from '@test/planScreens';
+import { chooseDate, press } from '@test/interactions';
+import { getDate, renderHome } from '@test/planScreens';
 import { screen } from '@testing-library/react-native';
 
 async function chooseReleaseDate(dayOffset: number) {

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteDraft } from '@/api/drafts/useDeleteDraft';
 import type { Draft } from '@/api/generated/schema';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { joinLabels } from '@/components/joinLabels';
 import { DraftCard } from '@/components/plan/DraftCard';
+import { useDraftEdits } from '@/sync/useDraftEdits';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation(['plans', 'common']);
-  const deleteDraft = useDeleteDraft();
+  const { deleteDraft } = useDraftEdits();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

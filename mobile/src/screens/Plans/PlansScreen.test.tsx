@@ -1,6 +1,7 @@
 import { createErrorResponse } from '@test/fakes/server';
 import { createPlan, createStep } from '@test/fixtures/plans';
-import { getDate, press, renderHome } from '@test/planScreens';
+import { press } from '@test/interactions';
+import { getDate, renderHome } from '@test/planScreens';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Plan, Profile } from '@/api/generated/schema';

@@ -1,9 +1,10 @@
-import { installResourceServer, openDirectory, pressControl } from '@test/directory';
+import { installResourceServer, openDirectory } from '@test/directory';
 import { installPlanServer } from '@test/fakes/planServer';
 import { createErrorResponse, FakeResponse } from '@test/fakes/server';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { createResource } from '@test/fixtures/resources';
+import { press } from '@test/interactions';
 import { renderSignedInApp } from '@test/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -21,7 +22,7 @@ function createServices(overrides: Partial<Resource> = {}, otherResources: Resou
 
 async function openDetail(services: FakeServices) {
   await openDirectory(services);
-  await pressControl('button', /^Oak Shelter/);
+  await press('button', /^Oak Shelter/);
   await screen.findByRole('heading', { name: 'Oak Shelter' });
 }
 
@@ -49,7 +50,7 @@ test('a call that fails to start shows the number', async () => {
   services.links.openUrl.mockRejectedValue(new Error('no handler for tel:'));
   await openDetail(services);
 
-  await pressControl('button', /^919-555-0100/);
+  await press('button', /^919-555-0100/);
 
   expect(await screen.findByText(/Dial 919-555-0100/)).toBeOnTheScreen();
 });
@@ -58,7 +59,7 @@ test("Directions opens the platform's map app", async () => {
   const services = createServices();
   await openDetail(services);
 
-  await pressControl('button', 'Directions');
+  await press('button', 'Directions');
 
   const prefix = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:0,0?q=';
   expect(services.links.openUrl).toHaveBeenCalledWith(
@@ -106,7 +107,7 @@ test('offline, the detail opens from the saved list', async () => {
   await screen.findByText('Oak Shelter');
   await act(() => services.network.setOnline(false));
 
-  await pressControl('button', /^Oak Shelter/);
+  await press('button', /^Oak Shelter/);
 
   expect(screen.getByText('Adults')).toBeOnTheScreen();
 });
@@ -115,11 +116,11 @@ test('offline, the detail opens from a saved plan and marks an inactive resource
   const services = createFakeServices();
   installPlan(services, [createResource({ name: 'Elm House', active: false })]);
   await renderSignedInApp(services);
-  await pressControl('button', /^Open plan/);
-  await pressControl('button', /^Open step, Find a bed/);
+  await press('button', /^Open plan/);
+  await press('button', /^Open step, Find a bed/);
   await act(() => services.network.setOnline(false));
 
-  await pressControl('button', /^Elm House.*No longer available/);
+  await press('button', /^Elm House.*No longer available/);
 
   expect(screen.getByRole('heading', { name: 'Elm House' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Find other help' })).toBeOnTheScreen();
@@ -129,9 +130,9 @@ test('Add to plan appends the resource to the chosen step', async () => {
   const services = createServices();
   installPlan(services, [createResource({ id: 'a' })]);
   await openDetail(services);
-  await pressControl('button', 'Add to plan');
+  await press('button', 'Add to plan');
 
-  await pressControl('button', 'Find a bed');
+  await press('button', 'Find a bed');
 
   await waitForStepResourceIds(services, ['a', RESOURCE_ID]);
 });
@@ -143,10 +144,10 @@ test('Add to plan replaces the chosen resource of a full step', async () => {
     ['a', 'b', 'c'].map((id) => createResource({ id, name: id })),
   );
   await openDetail(services);
-  await pressControl('button', 'Add to plan');
-  await pressControl('button', /^Find a bed/);
+  await press('button', 'Add to plan');
+  await press('button', /^Find a bed/);
 
-  await pressControl('button', /^b,/);
+  await press('button', /^b,/);
 
   await waitForStepResourceIds(services, ['a', 'c', RESOURCE_ID]);
 });
@@ -154,7 +155,7 @@ test('Add to plan replaces the chosen resource of a full step', async () => {
 test('Add to plan without a plan offers the assessment', async () => {
   await openDetail(createServices());
 
-  await pressControl('button', 'Add to plan');
+  await press('button', 'Add to plan');
 
   expect(await screen.findByRole('button', { name: 'Start the assessment' })).toBeOnTheScreen();
 });
@@ -163,9 +164,9 @@ async function sendReport(response: FakeResponse) {
   const services = createServices();
   services.server.handle('POST /resources/:id/reports', () => response);
   await openDetail(services);
-  await pressControl('button', 'Report a problem');
-  await pressControl('radio', 'It closed for good');
-  await pressControl('button', 'Send report');
+  await press('button', 'Report a problem');
+  await press('radio', 'It closed for good');
+  await press('button', 'Send report');
   return services;
 }
 

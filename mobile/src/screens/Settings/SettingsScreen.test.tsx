@@ -1,6 +1,7 @@
 import { createErrorResponse, FakeResponse } from '@test/fakes/server';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
-import { openSettings, press } from '@test/settings';
+import { press } from '@test/interactions';
+import { openSettings } from '@test/settings';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 

@@ -1,13 +1,7 @@
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { createResource } from '@test/fixtures/resources';
-import {
-  chooseDate,
-  getDate,
-  press,
-  renderHome,
-  reportAppState,
-  returnToForeground,
-} from '@test/planScreens';
+import { chooseDate, press } from '@test/interactions';
+import { getDate, renderHome, reportAppState, returnToForeground } from '@test/planScreens';
 import { restartApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 

@@ -19,7 +19,7 @@ import type { ColorName } from '@/theme/colors';
 
 import { useStyles } from './styles';
 
-/** After weeks away, a whole backlog would bury today's tasks and be slow to draw. */
+/** An unlimited overdue list would push today's tasks off screen and render slowly. */
 const PAGE_SIZE = 8;
 
 interface AgendaSectionProps {

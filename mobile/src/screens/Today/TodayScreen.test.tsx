@@ -1,5 +1,6 @@
 import { createPlan, createStep, createTask } from '@test/fixtures/plans';
-import { getDate, press, renderHome, returnToForeground } from '@test/planScreens';
+import { press } from '@test/interactions';
+import { getDate, renderHome, returnToForeground } from '@test/planScreens';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
@@ -46,7 +47,7 @@ test('a ticked task stays listed and can be unticked', async () => {
   expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
 });
 
-test('a ticked task is gone after leaving the tab', async () => {
+test('a ticked task is no longer listed after leaving the tab', async () => {
   await renderToday(createPlanWithTasks({ title: 'Call' }, { title: 'Visit' }));
   await press('checkbox', 'Call');
 

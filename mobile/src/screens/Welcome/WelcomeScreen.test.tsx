@@ -1,9 +1,9 @@
+import { press } from '@test/interactions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, FakeResponse } from '@test/fakes/server';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { buildProfile, USER_ID } from '@test/profile';
-import { press } from '@test/planScreens';
 import { renderApp, renderSignedInApp } from '@test/renderApp';
 
 const EMAIL = 'user@example.com';
