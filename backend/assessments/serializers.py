@@ -14,7 +14,7 @@ from assessments.answers import (
 from assessments.models import SECTION_COUNT, DraftStatus
 from core.categories import Category
 from core.counties import COUNTIES
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, TimestampField
 
 MAX_SUBJECT_LABEL_LENGTH = 40
 MAX_CONVICTION_TYPE_LENGTH = 200
@@ -67,4 +67,4 @@ class DraftSaveSerializer(CamelCaseSerializer):
     )
     section = serializers.IntegerField(min_value=1, max_value=SECTION_COUNT)
     answers = DraftAnswersSerializer()
-    updated_at = serializers.DateTimeField()
+    updated_at = TimestampField()

@@ -24,7 +24,8 @@ def limit_request_body(get_response: Handler) -> Handler:
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         content_length = str(request.META.get("CONTENT_LENGTH", ""))
-        if content_length.isdecimal() and int(content_length) > settings.MAX_REQUEST_BODY_SIZE:
+        # `int` raises ValueError above 4,300 digits.
+        if content_length.isdecimal() and float(content_length) > settings.MAX_REQUEST_BODY_SIZE:
             message = f"Content-Length must be at most {settings.MAX_REQUEST_BODY_SIZE}."
             return JsonResponse({"code": "request_too_large", "message": message}, status=413)
         return get_response(request)

@@ -1,5 +1,7 @@
+from datetime import datetime
 from typing import Any
 
+from django.utils import timezone
 from pydantic.alias_generators import to_camel
 from rest_framework import serializers
 
@@ -22,6 +24,17 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         serializer = cls(data=data)
         serializer.is_valid(raise_exception=True)
         return dict(serializer.validated_data)
+
+
+class TimestampField(serializers.DateTimeField):
+    """A date and time that includes its UTC offset, because the phone's time zone is unknown."""
+
+    default_error_messages = {"naive": "The timestamp must include a UTC offset."}
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if timezone.is_naive(value):
+            self.fail("naive")
+        return super().enforce_timezone(value)
 
 
 class ErrorSerializer(serializers.Serializer[Any]):

@@ -12,7 +12,7 @@ from assessments.answers import SubjectType, TransitionType
 from assessments.completion import find_release_date_range_error
 from core.categories import Category
 from core.counties import COUNTIES
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, TimestampField
 from directory.serializers import ResourceSerializer
 from plans import limits
 from plans.models import (
@@ -97,7 +97,7 @@ def _build_due_date_field(*, required: bool) -> serializers.DateField:
 
 
 class EditSerializer(CamelCaseSerializer):
-    edited_at = serializers.DateTimeField(
+    edited_at = TimestampField(
         required=False, help_text="For each field the later edit wins. The default is now."
     )
 
