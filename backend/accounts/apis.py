@@ -15,15 +15,9 @@ from accounts.serializers import (
     SignInSerializer,
     SignUpSerializer,
 )
-from accounts.services import change_password, create_account, verify_credentials
+from accounts.services import change_password, create_account, create_session
 from accounts.tasks import send_reset_code_task
-from accounts.tokens import create_token, revoke_token
 from core.apis import PublicApi
-
-
-def _create_session_response(user: User, *, status: int) -> Response:
-    session = {"token": create_token(user=user), "user_id": user.id}
-    return Response(SessionSerializer(session).data, status=status)
 
 
 class SignUpApi(PublicApi):
@@ -33,8 +27,8 @@ class SignUpApi(PublicApi):
         operation_id="signUp", request=SignUpSerializer, responses={201: SessionSerializer}
     )
     def post(self, request: Request) -> Response:
-        user = create_account(**SignUpSerializer.parse_data(request.data))
-        return _create_session_response(user, status=201)
+        session = create_account(**SignUpSerializer.parse_data(request.data))
+        return Response(SessionSerializer(session).data, status=201)
 
 
 class SignInApi(PublicApi):
@@ -46,14 +40,14 @@ class SignInApi(PublicApi):
 
     @extend_schema(operation_id="signIn", request=SignInSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
-        user = verify_credentials(**SignInSerializer.parse_data(request.data))
-        return _create_session_response(user, status=200)
+        session = create_session(**SignInSerializer.parse_data(request.data))
+        return Response(SessionSerializer(session).data)
 
 
 class SignOutApi(APIView):
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        revoke_token(token=get_token(request))
+        get_token(request).delete()
         return Response(status=204)
 
 

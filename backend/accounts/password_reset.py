@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.core.mail import send_mail
 from django.db import transaction
+from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
@@ -44,29 +45,30 @@ def send_reset_code(*, user: User) -> None:
     )
 
 
+@transaction.atomic
+def _redeem_code(*, email: str, code: str, password: str) -> bool:
+    """Set the password if `code` is valid, or count a failed attempt and return False."""
+    user = User.objects.select_for_update(no_key=True).filter(email=email).first()
+    if user is None:
+        return False
+    reset_codes = PasswordResetCode.objects.filter(
+        user=user, expires_at__gt=timezone.now(), attempt_count__lt=MAX_ATTEMPT_COUNT
+    )
+    reset_code = reset_codes.first()
+    digest = _compute_digest(user_id=user.id, code=code)
+    if reset_code is None or not constant_time_compare(reset_code.digest, digest):
+        reset_codes.update(attempt_count=F("attempt_count") + 1)
+        return False
+    user.set_password(password)
+    user.save(update_fields=["password"])
+    reset_code.delete()
+    revoke_all_tokens(user=user)
+    return True
+
+
 def reset_password(*, email: str, code: str, password: str) -> None:
-    with transaction.atomic():
-        reset_code = (
-            PasswordResetCode.objects.select_for_update()
-            .select_related("user")
-            .filter(
-                user__email=email,
-                expires_at__gt=timezone.now(),
-                attempt_count__lt=MAX_ATTEMPT_COUNT,
-            )
-            .first()
+    # Raised outside the transaction, so that the failed attempt is committed.
+    if not _redeem_code(email=email, code=code, password=password):
+        raise ApiError(
+            status_code=400, code="invalid_code", message="The code is wrong or expired."
         )
-        if reset_code is not None:
-            user = reset_code.user
-            if constant_time_compare(
-                reset_code.digest, _compute_digest(user_id=user.id, code=code)
-            ):
-                user.set_password(password)
-                user.save(update_fields=["password"])
-                reset_code.delete()
-                revoke_all_tokens(user=user)
-                return
-            reset_code.attempt_count += 1
-            reset_code.save(update_fields=["attempt_count"])
-    # Raised outside the transaction so that the failed attempt is committed.
-    raise ApiError(status_code=400, code="invalid_code", message="The code is wrong or expired.")

@@ -37,9 +37,5 @@ def authenticate_token(*, key: str) -> DeviceToken | None:
     return token
 
 
-def revoke_token(*, token: DeviceToken) -> None:
-    token.delete()
-
-
 def revoke_all_tokens(*, user: User) -> None:
     user.tokens.all().delete()
