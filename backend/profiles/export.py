@@ -1,3 +1,4 @@
+import logging
 from base64 import b64encode
 from collections.abc import Iterator
 from typing import Any
@@ -14,6 +15,8 @@ from assessments.models import AssessmentDraft
 from generation.models import GenerationLog
 from plans.attachments.selectors import get_attachment_jpeg
 from plans.models import Attachment, Plan, Step, Task
+
+logger = logging.getLogger(__name__)
 
 # Key in the export -> the model and its lookup of the owning user.
 EXPORTED_TABLES: dict[str, tuple[type[Model], str]] = {
@@ -62,9 +65,13 @@ def render_export(*, user: User, export: dict[str, Any]) -> Iterator[bytes]:
     for attachment in sorted(export["attachments"], key=lambda row: row["createdAt"]):
         try:
             jpeg = get_attachment_jpeg(user=user, attachment_id=attachment["id"])
+            jpeg_base64 = b64encode(jpeg).decode()
         except Http404:  # Deleted during the download.
             continue
-        photo = {"attachmentId": attachment["id"], "jpegBase64": b64encode(jpeg)}
+        except FileNotFoundError:
+            logger.error("Attachment %s has no file in MEDIA_ROOT", attachment["id"])
+            jpeg_base64 = None
+        photo = {"attachmentId": attachment["id"], "jpegBase64": jpeg_base64}
         yield separator + render_json(photo)
         separator = b","
     yield b"]}"

@@ -61,7 +61,16 @@ def _reencrypt_file(*, attachment_id: UUID) -> bool:
     return True
 
 
-def reencrypt_files() -> int:
-    """Re-encrypt every file with the first of FIELD_ENCRYPTION_KEYS and return the file count."""
-    attachment_ids = Attachment.objects.values_list("pk", flat=True)
-    return sum(_reencrypt_file(attachment_id=attachment_id) for attachment_id in attachment_ids)
+def reencrypt_files() -> tuple[int, list[UUID]]:
+    """Re-encrypt every file with the first of FIELD_ENCRYPTION_KEYS.
+
+    Return the file count and the ids of the attachments whose file is missing.
+    """
+    file_count = 0
+    missing_ids = []
+    for attachment_id in Attachment.objects.values_list("pk", flat=True):
+        try:
+            file_count += _reencrypt_file(attachment_id=attachment_id)
+        except FileNotFoundError:
+            missing_ids.append(attachment_id)
+    return file_count, missing_ids

@@ -1,10 +1,10 @@
 import os
-from base64 import b64decode
+from base64 import b64decode, b64encode
 from io import StringIO
 
 import pytest
 from cryptography.fernet import Fernet
-from django.core.management import call_command
+from django.core.management import CommandError, call_command
 from django.db import transaction
 
 from plans.attachments.files import write_file
@@ -78,3 +78,24 @@ def test_export_holds_each_photo(client, step):
     photos = get_export(client)["photos"]
 
     assert [b64decode(photo["jpegBase64"]) for photo in photos] == jpegs
+
+
+def test_export_marks_a_photo_whose_file_is_missing_and_holds_the_others(client, step):
+    AttachmentFactory(step=step, file_name="attachments/missing")
+    AttachmentFactory(step=step)
+
+    photos = get_export(client)["photos"]
+
+    assert [photo["jpegBase64"] for photo in photos] == [None, b64encode(b"jpeg").decode()]
+
+
+def test_rotation_reports_a_missing_file_after_reencrypting_the_others(step, list_files, settings):
+    missing_attachment = AttachmentFactory(step=step, file_name="attachments/missing")
+    AttachmentFactory(step=step)
+    new_key = Fernet.generate_key().decode()
+    settings.FIELD_ENCRYPTION_KEYS = [new_key, *settings.FIELD_ENCRYPTION_KEYS]
+
+    with pytest.raises(CommandError, match=str(missing_attachment.id)):
+        call_command("rotate_encryption_key", stdout=StringIO())
+
+    assert Fernet(new_key).decrypt(list_files()[0].read_bytes()) == b"jpeg"

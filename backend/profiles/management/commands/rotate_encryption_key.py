@@ -24,9 +24,12 @@ class Command(BaseCommand):
                 ) from None
             self.stdout.write(f"{model._meta.label}: {row_count} rows re-encrypted")
         try:
-            file_count = reencrypt_files()
+            file_count, missing_ids = reencrypt_files()
         except InvalidToken:
             raise CommandError(
                 "MEDIA_ROOT has a file that FIELD_ENCRYPTION_KEYS cannot decrypt."
             ) from None
         self.stdout.write(f"MEDIA_ROOT: {file_count} files re-encrypted")
+        if missing_ids:
+            id_list = ", ".join(map(str, missing_ids))
+            raise CommandError(f"MEDIA_ROOT has no file for these attachments: {id_list}")
