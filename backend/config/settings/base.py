@@ -193,7 +193,8 @@ LOGGING = {
         "django": {"handlers": []},
         "gunicorn.error": {"handlers": [], "propagate": True},
         "uvicorn": {"handlers": [], "propagate": True},
-        "uvicorn.error": {"handlers": []},
+        # At INFO, this logger writes the client address of every WebSocket.
+        "uvicorn.error": {"handlers": [], "level": "WARNING"},
         "uvicorn.access": {"handlers": [], "propagate": False},
     },
     "root": {"handlers": ["console"], "level": "WARNING"},
