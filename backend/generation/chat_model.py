@@ -15,7 +15,7 @@ from plans.models import FailureCode, Planner
 
 MAX_REPLY_TOKEN_COUNT = 2000
 MAX_RESPONSE_BYTE_COUNT = 1_000_000
-# A server that counts less than this share of the estimated prompt tokens has cut the prompt.
+# A server that reports less than this share of the estimated prompt size has truncated it.
 MIN_REPORTED_PROMPT_SHARE = 0.65
 # The client rejects an empty key, and reads OPENAI_API_KEY when given none.
 PLACEHOLDER_API_KEY = "unused"
@@ -73,7 +73,7 @@ class ChatPlanModel:
         return read_proposal(completion, prompt)
 
     async def _fetch_completion(self, prompt: Prompt, timeout_seconds: float) -> bytes:
-        # The client's own timeout applies to each read, so a trickling reply would outlast it.
+        # The client's own timeout applies to each read, so a slow stream would exceed it.
         async with (
             asyncio.timeout(timeout_seconds),
             openai.AsyncOpenAI(

@@ -18,7 +18,7 @@ def count_generated_plans(*, user: User, month: str) -> int:
 
 
 def check_quota(*, user: User) -> None:
-    """Raise 429 unless one more generation fits. The caller holds the user's row lock."""
+    """Raise 429 if the quota is exhausted. The caller holds the user's row lock."""
     running_count = user.plans.filter(
         status=PlanStatus.GENERATING, generation_deadline__gt=timezone.now()
     ).count()

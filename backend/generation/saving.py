@@ -28,7 +28,7 @@ def _is_own_plan(plan: Plan) -> bool:
 
 
 def _select_active_plan(*, new_plan: Plan) -> Plan:
-    """A plan for someone else does not displace the user's own, whose tasks Today shows."""
+    """A plan for someone else does not replace the user's own as the active plan."""
     user = new_plan.user
     ready_plans = user.plans.filter(status=PlanStatus.READY).order_by("-created_at")
     chosen_plan = user.active_plan_id and ready_plans.filter(pk=user.active_plan_id).first()
@@ -50,7 +50,7 @@ def _update_profile(*, plan: Plan) -> None:
 
 
 def _generate_row_ids() -> Iterator[UUID]:
-    """Ids that differ only in their last bytes compress, which saves a sixth of a plan's size."""
+    """Ids that differ only in their last bytes compress, which reduces a plan's size by a sixth."""
     random_id = uuid4().int
     return (UUID(int=random_id ^ index) for index in range(2**16))
 

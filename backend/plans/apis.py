@@ -22,7 +22,7 @@ from plans.serializers import (
 
 
 def _build_plan_response(request: Request, plan_id: UUID, *, status: int = 200) -> Response:
-    """Return the whole plan with its ETag, so that a refetch after a write costs a 304."""
+    """Return the whole plan with its ETag, so that a refetch after a write returns 304."""
     response = Response(get_plan(user=get_user(request), plan_id=plan_id), status=status)
     response.add_post_render_callback(set_response_etag)
     return response

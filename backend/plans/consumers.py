@@ -51,7 +51,7 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         )
 
     async def _renew_membership(self) -> None:
-        """Join the user's group, which Redis forgets in time. Stop if the token is invalid."""
+        """Join the user's group, whose membership expires. Stop if the token is invalid."""
         token = await database_sync_to_async(authenticate_token)(key=self.token_key)
         if token is None:
             await self._stop_consumer(CLOSE_CODE_UNAUTHORIZED)

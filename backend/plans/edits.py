@@ -77,7 +77,7 @@ def edit_task(
             step = task.step
             tasks = list(step.tasks.all())
             if not changes["done"]:
-                # Also when a later tick of the task prevailed: the step was unticked at that time.
+                # Also when the task has a later tick: the step was unticked at that time.
                 set_step_done(step=step, tasks=tasks, done=False, timestamp=timestamp)
             elif all(sibling.done for sibling in tasks):
                 update_completion(step=step, tasks=tasks)

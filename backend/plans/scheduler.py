@@ -136,7 +136,7 @@ class Scheduler:
             deadline = self._release_date + timedelta(days=step.deadline_offset)
             if any(task.needs_business_day for task in step.tasks):
                 deadline = get_business_day_on_or_before(deadline)
-            # No new plan starts overdue, but rescheduling must not revive a missed deadline.
+            # No new plan starts overdue, but rescheduling keeps a missed deadline in the past.
             return max(deadline, self._created_on)
         if step.is_before_release and self._release_date > self._today:
             return self._release_date - ONE_DAY

@@ -97,7 +97,7 @@ def apply_schedule(step: Step, schedule: StepSchedule, today: date) -> None:
 
 def update_edit_timestamp(step: Step) -> None:
     if is_tied_to_release(step):
-        # An offline edit that was made for the previous release date must lose when it arrives.
+        # An offline edit made for the previous release date must not overwrite this date.
         advance_timestamp(row=step, key="due_date", timestamp=timezone.now().timestamp())
     else:
         # The date is computed again, so is_movable must no longer treat it as edited.

@@ -30,8 +30,8 @@ def delete_plan(*, user: User, plan_id: UUID) -> None:
     User.objects.filter(pk=user.pk, active_plan_id=plan_id).update(active_plan_id=None)
 
 
-def _is_already_created(*, siblings: QuerySet[Step] | QuerySet[Task], row_id: UUID) -> bool:
-    """Return whether the request is a repeat. Raise Http404 if `row_id` is in use elsewhere."""
+def _is_repeated_request(*, siblings: QuerySet[Step] | QuerySet[Task], row_id: UUID) -> bool:
+    """Return whether `siblings` contains `row_id`. Raise Http404 if it is in use elsewhere."""
     if siblings.filter(pk=row_id).exists():
         return True
     if siblings.model.objects.filter(pk=row_id).exists():
@@ -60,7 +60,7 @@ def _assign_phase(*, plan: Plan, step: Step) -> None:
 
 def add_step(*, user: User, plan_id: UUID, id: UUID, **fields: Any) -> None:
     with change_plan(user=user, pk=plan_id) as plan:
-        if not _is_already_created(siblings=plan.steps.all(), row_id=id):
+        if not _is_repeated_request(siblings=plan.steps.all(), row_id=id):
             order = _get_next_order(siblings=plan.steps.all(), max_count=MAX_PLAN_STEP_COUNT)
             step = Step(id=id, plan=plan, order=order, **fields)
             _assign_phase(plan=plan, step=step)
@@ -90,7 +90,7 @@ def add_task(
     """Append an open task, which reopens its step. Return the id of the step's plan."""
     with change_plan(user=user, steps=step_id) as plan:
         step = get_object_or_404(Step, pk=step_id)
-        if not _is_already_created(siblings=step.tasks.all(), row_id=id):
+        if not _is_repeated_request(siblings=step.tasks.all(), row_id=id):
             step.tasks.create(
                 id=id,
                 order=_get_next_order(siblings=step.tasks.all(), max_count=MAX_STEP_TASK_COUNT),

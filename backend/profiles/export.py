@@ -8,10 +8,10 @@ from django.db.models import Model, QuerySet
 from django.http import Http404
 from django.utils import timezone
 from pydantic.alias_generators import to_camel
-from rest_framework.renderers import JSONRenderer
 
 from accounts.models import DeviceToken, PasswordResetCode, User
 from assessments.models import AssessmentDraft
+from core.renderers import OrjsonRenderer
 from generation.models import GenerationLog
 from plans.attachments.selectors import get_attachment_jpeg
 from plans.models import Attachment, Plan, Step, Task
@@ -59,7 +59,7 @@ def export_account(*, user: User) -> dict[str, Any]:
 
 def render_export(*, user: User, export: dict[str, Any]) -> Iterator[bytes]:
     """Yield `export` as JSON with a `photos` array added, holding one photo in memory at a time."""
-    render_json = JSONRenderer().render
+    render_json = OrjsonRenderer().render
     yield render_json(export).removesuffix(b"}") + b',"photos":['
     separator = b""
     for attachment in sorted(export["attachments"], key=lambda row: row["createdAt"]):

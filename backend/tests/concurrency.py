@@ -1,4 +1,5 @@
 import time
+from concurrent.futures import ThreadPoolExecutor
 
 from django.db import connection
 
@@ -32,3 +33,9 @@ def call_and_close_connection(function, *args):
         return function(*args)
     finally:
         connection.close()
+
+
+def map_in_parallel(function, items):
+    """Return `function(item)` for each of `items`, each called in a thread of its own."""
+    with ThreadPoolExecutor(len(items)) as executor:
+        return list(executor.map(lambda item: call_and_close_connection(function, item), items))

@@ -5,7 +5,7 @@ from plans.models import FailureCode, Planner
 
 
 class FakePlanModel:
-    """Stands in for a chat model. `outcome` is "valid", "invalid" or "timeout"."""
+    """A test double for the chat model. `outcome` is "valid", "invalid" or "timeout"."""
 
     planner = Planner.CHAT
 

@@ -51,7 +51,7 @@ def delete_orphan_files() -> None:
 
 @transaction.atomic
 def _reencrypt_file(*, attachment_id: UUID) -> bool:
-    """Return False if the row is gone. Its lock keeps a deletion from preceding the replacement."""
+    """Return False if the row is deleted. The row lock excludes a concurrent deletion."""
     attachment = Attachment.objects.select_for_update().filter(pk=attachment_id).first()
     if attachment is None:
         return False

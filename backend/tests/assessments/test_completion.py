@@ -17,7 +17,7 @@ REQUIRED_ANSWERS = {
 }
 
 
-def parse(*, subject_label="", is_profile_veteran=False, **overrides):
+def parse_draft(*, subject_label="", is_profile_veteran=False, **overrides):
     draft = DraftFactory.build(
         user__is_veteran=is_profile_veteran,
         subject_label=subject_label,
@@ -27,7 +27,7 @@ def parse(*, subject_label="", is_profile_veteran=False, **overrides):
 
 
 def test_missing_optional_answers_are_unknown():
-    answers = parse()
+    answers = parse_draft()
 
     assert (answers.has_housing, answers.id_documents, answers.phone_access) == (
         "unknown",
@@ -37,17 +37,17 @@ def test_missing_optional_answers_are_unknown():
 
 
 def test_empty_id_documents_means_none_held():
-    assert parse(id_documents=[]).id_documents == frozenset()
+    assert parse_draft(id_documents=[]).id_documents == frozenset()
 
 
 def test_at_least_one_need_is_required():
     with pytest.raises(ValidationError, match=r"answers\.needs"):
-        parse(needs=[])
+        parse_draft(needs=[])
 
 
 def test_label_is_required_for_someone_else():
     with pytest.raises(ValidationError, match="subjectLabel"):
-        parse(subject_type="client")
+        parse_draft(subject_type="client")
 
 
 @pytest.mark.parametrize(
@@ -55,7 +55,7 @@ def test_label_is_required_for_someone_else():
     [("pre_release", "2028-02-29"), ("released", "2028-02-29"), ("pre_release", "2033-02-28")],
 )
 def test_release_date_at_a_boundary_is_accepted(release_status, release_date):
-    answers = parse(release_status=release_status, release_date=release_date)
+    answers = parse_draft(release_status=release_status, release_date=release_date)
 
     assert answers.release_date == date.fromisoformat(release_date)
 
@@ -71,24 +71,26 @@ def test_release_date_at_a_boundary_is_accepted(release_status, release_date):
 )
 def test_release_date_past_a_boundary_is_rejected(release_status, release_date, expected_message):
     with pytest.raises(ValidationError, match=expected_message):
-        parse(release_status=release_status, release_date=release_date)
+        parse_draft(release_status=release_status, release_date=release_date)
 
 
 def test_military_transition_implies_veteran():
-    assert parse(transition_type="military", is_veteran=False).is_veteran is True
+    assert parse_draft(transition_type="military", is_veteran=False).is_veteran is True
 
 
 def test_military_transition_discards_conviction_and_supervision():
-    answers = parse(transition_type="military", conviction_type="test", supervision_type="parole")
+    answers = parse_draft(
+        transition_type="military", conviction_type="test", supervision_type="parole"
+    )
 
     assert (answers.conviction_type, answers.supervision_type) == ("", "none")
 
 
 def test_own_plan_takes_unanswered_veteran_status_from_the_profile():
-    assert parse(is_profile_veteran=True).is_veteran is True
+    assert parse_draft(is_profile_veteran=True).is_veteran is True
 
 
 def test_plan_for_someone_else_takes_nothing_from_the_profile():
-    answers = parse(subject_type="loved_one", subject_label="J.R.", is_profile_veteran=True)
+    answers = parse_draft(subject_type="loved_one", subject_label="J.R.", is_profile_veteran=True)
 
     assert answers.is_veteran is False

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
@@ -7,18 +6,12 @@ from plans.attachments.limits import MAX_ACCOUNT_BYTES, MAX_UPLOAD_BYTES
 from plans.models import Attachment
 from tests.attachments.images import encode_image, upload_file
 from tests.clients import create_client
-from tests.concurrency import call_and_close_connection
+from tests.concurrency import map_in_parallel
 from tests.factories import AttachmentFactory, StepFactory, UserFactory
 
 
 def upload_concurrently(user, steps):
-    clients = [create_client(user) for _ in steps]
-    with ThreadPoolExecutor(len(steps)) as executor:
-        responses = executor.map(
-            lambda client, step: call_and_close_connection(upload_file, client, step),
-            clients,
-            steps,
-        )
+    responses = map_in_parallel(lambda step: upload_file(create_client(user), step), steps)
     return sorted(response.status_code for response in responses)
 
 

@@ -180,7 +180,7 @@ def test_connection_closed_mid_reply_fails_as_unreachable(server):
     assert get_failure(server.url_for("/v1")).code == "model_unreachable"
 
 
-@pytest.mark.parametrize("chunk", [b"", b" "], ids=["silent", "trickling"])
+@pytest.mark.parametrize("chunk", [b"", b" "], ids=["no bytes", "slow stream"])
 def test_reply_that_outlasts_the_deadline_times_out(server, chunk):
     is_finished = threading.Event()
 

@@ -1,4 +1,4 @@
-"""The server's checks against a careless or hostile reply."""
+"""The server's checks against an incorrect or malicious reply."""
 
 import pytest
 

@@ -1,18 +1,16 @@
 import uuid
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-from functools import partial
 
 import pytest
 from django.utils import timezone
 
 from plans.limits import MAX_DUE_DATE, MIN_DUE_DATE
 from tests.clients import create_client
-from tests.concurrency import call_and_close_connection
+from tests.concurrency import map_in_parallel
 from tests.factories import PlanFactory, ResourceFactory, StepFactory, TaskFactory
 
 
-def get_time(**offset):
+def get_timestamp(**offset):
     return timezone.now() + timedelta(**offset)
 
 
@@ -20,7 +18,7 @@ def edit_step(client, step, **body):
     return client.patch(f"/steps/{step.id}", body).json()["steps"][0]
 
 
-def test_finishing_the_tasks_of_one_of_four_steps_reads_25_percent(client, plan, task):
+def test_finishing_the_tasks_of_one_of_four_steps_gives_25_percent_done(client, plan, task):
     StepFactory.create_batch(3, plan=plan)
 
     body = client.patch(f"/tasks/{task.id}", {"done": True}).json()
@@ -36,15 +34,15 @@ def test_done_at_is_the_time_of_the_edit(client, task):
     assert body["steps"][0]["doneAt"] == edited_at
 
 
-def test_an_edit_from_the_future_does_not_block_later_edits(client, step):
-    edit_step(client, step, notes="fast clock", editedAt=get_time(days=365))
+def test_an_edit_with_a_future_timestamp_does_not_block_later_edits(client, step):
+    edit_step(client, step, notes="fast clock", editedAt=get_timestamp(days=365))
 
-    assert edit_step(client, step, notes="correct", editedAt=get_time())["notes"] == "correct"
+    assert edit_step(client, step, notes="correct", editedAt=get_timestamp())["notes"] == "correct"
 
 
 def test_plan_title_and_status_have_separate_timestamps(client, plan):
-    client.patch(f"/plans/{plan.id}", {"title": "Later", "editedAt": get_time(minutes=-1)})
-    earlier_edit = {"title": "Earlier", "status": "archived", "editedAt": get_time(minutes=-2)}
+    client.patch(f"/plans/{plan.id}", {"title": "Later", "editedAt": get_timestamp(minutes=-1)})
+    earlier_edit = {"title": "Earlier", "status": "archived", "editedAt": get_timestamp(minutes=-2)}
 
     body = client.patch(f"/plans/{plan.id}", earlier_edit).json()
 
@@ -81,7 +79,7 @@ def test_an_invalid_plan_edit_is_refused(client, plan, body):
         {"resourceIds": [str(uuid.UUID(int=1))]},
     ],
 )
-def test_an_invalid_step_edit_is_refused_whole(client, step, body):
+def test_an_invalid_step_edit_changes_no_field(client, step, body):
     response = client.patch(f"/steps/{step.id}", {**body, "done": True})
 
     step.refresh_from_db()
@@ -132,8 +130,7 @@ def test_parallel_ticks_of_all_tasks_tick_the_step(user, step):
         return create_client(user).patch(f"/tasks/{task.id}", {"done": True}).status_code
 
     tasks = TaskFactory.create_batch(6, step=step)
-    with ThreadPoolExecutor(len(tasks)) as executor:
-        status_codes = set(executor.map(partial(call_and_close_connection, tick_task), tasks))
+    status_codes = set(map_in_parallel(tick_task, tasks))
 
     step.refresh_from_db()
     assert (status_codes, step.done, step.plan.revision) == ({200}, True, len(tasks))

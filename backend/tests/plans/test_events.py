@@ -121,7 +121,7 @@ async def test_the_heartbeat_closes_a_socket_whose_token_expired(user, monkeypat
     ("message", "expected_code"),
     [('{"type": "authenticate", "token": "unknown"}', 4401), ("[]", 4400), ("not json", 4400)],
 )
-async def test_a_bad_first_message_closes_the_socket(message, expected_code):
+async def test_an_invalid_first_message_closes_the_socket(message, expected_code):
     async with open_socket() as communicator:
         await communicator.send_to(message)
 

@@ -97,7 +97,7 @@ def test_a_deactivated_resource_stays_linked_and_is_marked(client, plan):
     assert client.get(f"/plans/{plan.id}").json()["resources"][0]["active"] is False
 
 
-def test_an_unchanged_plan_costs_a_304(client, user):
+def test_an_unchanged_plan_returns_304(client, user):
     path = f"/plans/{create_full_plan(user, step_count=3).id}"
     etag = client.get(path, headers={"Accept-Encoding": "gzip"})["ETag"]
 

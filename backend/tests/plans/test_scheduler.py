@@ -8,8 +8,8 @@ from plans.scheduler import Scheduler, StepTiming, TaskTiming
 
 TODAY = date(2027, 1, 10)
 FRIDAY = date(2027, 9, 10)
-OFFICE_TASK = TaskTiming(day_offset=0, needs_business_day=True)
-PAPER_TASK = TaskTiming(day_offset=0, needs_business_day=False)
+BUSINESS_DAY_TASK = TaskTiming(day_offset=0, needs_business_day=True)
+ANY_DAY_TASK = TaskTiming(day_offset=0, needs_business_day=False)
 
 
 def create_timing(**overrides):
@@ -21,7 +21,7 @@ def create_timing(**overrides):
         "deadline_offset": None,
         "is_before_release": False,
         "prerequisite_keys": (),
-        "tasks": (PAPER_TASK,),
+        "tasks": (ANY_DAY_TASK,),
     }
     return StepTiming(**{**defaults, **overrides})
 
@@ -59,14 +59,15 @@ def test_offset_counts_from_today_after_release():
 
 
 def test_visit_moves_past_a_weekend():
-    assert get_due_date(day_offset=1, tasks=(OFFICE_TASK,)) == date(2027, 9, 13)
+    assert get_due_date(day_offset=1, tasks=(BUSINESS_DAY_TASK,)) == date(2027, 9, 13)
 
 
 def test_preparation_moves_earlier_rather_than_past_release():
     monday = date(2027, 9, 13)
 
     assert (
-        get_due_date(monday, day_offset=-1, is_before_release=True, tasks=(OFFICE_TASK,)) == FRIDAY
+        get_due_date(monday, day_offset=-1, is_before_release=True, tasks=(BUSINESS_DAY_TASK,))
+        == FRIDAY
     )
 
 
@@ -79,7 +80,7 @@ def test_deadline_counts_from_the_real_release_date():
 
 
 def test_deadline_on_a_closed_day_moves_earlier():
-    assert get_due_date(kind="legal", deadline_offset=2, tasks=(OFFICE_TASK,)) == FRIDAY
+    assert get_due_date(kind="legal", deadline_offset=2, tasks=(BUSINESS_DAY_TASK,)) == FRIDAY
 
 
 def test_deadline_without_an_office_task_stays_on_a_weekend_release_day():
@@ -90,7 +91,7 @@ def test_deadline_without_an_office_task_stays_on_a_weekend_release_day():
 
 def test_passed_deadline_is_due_today():
     assert (
-        get_due_date(date(2026, 1, 1), kind="legal", deadline_offset=20, tasks=(OFFICE_TASK,))
+        get_due_date(date(2026, 1, 1), kind="legal", deadline_offset=20, tasks=(BUSINESS_DAY_TASK,))
         == TODAY
     )
 
@@ -100,7 +101,7 @@ def test_passed_deadline_is_due_today():
     [(20, (date(2027, 9, 21), date(2027, 9, 23))), (5, (FRIDAY, FRIDAY))],
 )
 def test_tasks_end_a_week_before_their_deadline_or_start_at_once(deadline_offset, expected_dates):
-    tasks = (OFFICE_TASK, TaskTiming(day_offset=2, needs_business_day=True))
+    tasks = (BUSINESS_DAY_TASK, TaskTiming(day_offset=2, needs_business_day=True))
 
     schedule = get_schedule(
         create_timing(kind="legal", day_offset=26, deadline_offset=deadline_offset, tasks=tasks)
@@ -128,6 +129,6 @@ def test_step_starts_after_its_prerequisite():
     ids=["routine", "first 72 hours", "safety"],
 )
 def test_daily_limit_applies_to_routine_tasks_after_72_hours(timing, expected_counts):
-    schedule = get_schedule(create_timing(tasks=(PAPER_TASK,) * 5, **timing))
+    schedule = get_schedule(create_timing(tasks=(ANY_DAY_TASK,) * 5, **timing))
 
     assert list(Counter(schedule.task_dates).values()) == expected_counts

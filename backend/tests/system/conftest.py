@@ -12,7 +12,7 @@ from tests.system.model_server import ModelServer
 from tests.system.processes import HOST, find_free_port
 
 
-class Inbox(Message):
+class RecordingSmtpHandler(Message):
     def __init__(self):
         super().__init__()
         self.messages = {}
@@ -23,7 +23,9 @@ class Inbox(Message):
 
 @pytest.fixture(scope="package")
 def smtp_server():
-    controller = Controller(Inbox(), hostname=HOST, port=find_free_port(), ready_timeout=30)
+    controller = Controller(
+        RecordingSmtpHandler(), hostname=HOST, port=find_free_port(), ready_timeout=30
+    )
     controller.start()
     yield controller
     controller.stop()

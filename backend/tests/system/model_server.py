@@ -15,7 +15,7 @@ REPLY = {
 
 
 class ModelServer(HTTPServer):
-    """An OpenAI-compatible chat endpoint whose replies a test can hold back."""
+    """An OpenAI-compatible chat endpoint whose replies a test can delay."""
 
     def __init__(self):
         super().__init__(host=HOST, threaded=True)

@@ -47,7 +47,7 @@ class ManagedProcess:
         assert self.process.poll() is None, self.log_path.read_text()
 
     def stop(self):
-        """End the process and its children with no chance to finish their work."""
+        """Send `stop_signal` to the process group, without a graceful shutdown."""
         if self.process is None:
             return
         if self.process.poll() is None:

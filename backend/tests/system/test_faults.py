@@ -26,7 +26,7 @@ def restart_process(deployment, session, name):
 
 
 def expire_deadline(deployment, plan):
-    """Stands in for waiting 60 s."""
+    """Sets the deadline to now, instead of waiting 60 s."""
     statement = "UPDATE plans_plan SET generation_deadline = now() WHERE id = %s"
     deployment.execute_sql(statement, plan["id"])
 

@@ -70,9 +70,8 @@ def test_plain_http_is_redirected_except_for_the_health_check(session, path, exp
 
 
 def test_admin_stylesheet_is_served(session):
-    stylesheet_path = re.search(r'href="([^"]+\.css)"', session.send("GET", "/admin/login/").text)[
-        1
-    ]
+    login_page = session.send("GET", "/admin/login/").text
+    stylesheet_path = re.search(r'href="([^"]+\.css)"', login_page)[1]
 
     assert session.send("GET", stylesheet_path).headers["Content-Type"].startswith("text/css")
 

@@ -76,7 +76,7 @@ def test_time_in_the_queue_shortens_the_model_timeout(client, model, queued_task
     assert 0 < timeouts[0] <= 40
 
 
-def test_redelivery_after_a_worker_died_changes_nothing(client, model, queued_tasks, clock):
+def test_redelivery_after_a_worker_exits_changes_nothing(client, model, queued_tasks, clock):
     def terminate_worker():
         raise SystemExit
 

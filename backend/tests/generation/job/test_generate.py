@@ -117,7 +117,7 @@ def test_new_plan_replaces_an_active_plan_of_the_same_kind(client, answers):
     assert get_profile(client)["activePlanId"] == new_plan["id"]
 
 
-def test_plan_for_someone_else_does_not_displace_the_users_own(client, user):
+def test_plan_for_someone_else_does_not_replace_the_users_own(client, user):
     own_plan = PlanFactory(user=user)
 
     generate_plan(client, **CLIENT_ANSWERS)
@@ -137,7 +137,7 @@ def test_model_failure_fails_the_plan_without_using_quota(client, model, outcome
     assert get_used_quota(client) == 0
 
 
-def test_failure_keeps_the_draft_open_and_whole(client, model):
+def test_failure_keeps_the_draft_open_and_unchanged(client, model):
     model.outcome = "timeout"
     generate_plan(client, convictionType="test offense")
 

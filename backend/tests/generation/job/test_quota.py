@@ -1,24 +1,16 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 import time_machine
 
 from generation.throttles import GeneratePlanThrottle
 from tests.assessments.drafts import create_draft
 from tests.clients import create_client
-from tests.concurrency import call_and_close_connection
+from tests.concurrency import map_in_parallel
 from tests.factories import GenerationLogFactory
 from tests.generation.job.requests import generate_plan, get_used_quota, post_generate
 
 
 def post_in_parallel(user, draft_ids):
-    clients = [create_client(user) for _ in draft_ids]
-    with ThreadPoolExecutor(len(draft_ids)) as executor:
-        futures = [
-            executor.submit(call_and_close_connection, post_generate, client, draft_id)
-            for client, draft_id in zip(clients, draft_ids, strict=True)
-        ]
-    return [future.result() for future in futures]
+    return map_in_parallel(lambda draft_id: post_generate(create_client(user), draft_id), draft_ids)
 
 
 def test_generate_returns_429_when_quota_is_exhausted(client, user):
@@ -69,7 +61,7 @@ def test_quota_resets_at_midnight_in_new_york(user, queued_tasks, instant, expec
 
 
 @pytest.mark.django_db(transaction=True)
-def test_ten_parallel_requests_with_one_plan_left_yield_one_plan(client, user):
+def test_ten_parallel_requests_with_a_remaining_quota_of_one_yield_one_plan(client, user):
     GenerationLogFactory.create_batch(4, user=user)
 
     responses = post_in_parallel(user, [create_draft(client) for _ in range(10)])
