@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createStyles } from '@/theme/createStyles';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -9,6 +10,9 @@ import { Icon, type IconName } from './Icon';
 import { joinLabels } from './joinLabels';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
+
+/** The action moves below the message when the message would be narrower than this. */
+const MIN_MESSAGE_WIDTH = 180;
 
 const TONE_ICONS = {
   info: 'information-outline',
@@ -42,6 +46,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { tones } = useAppTheme();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { tint, ink } = tones[tone];
   useAnnouncement(joinLabels(title, message));
   return (
@@ -50,7 +55,7 @@ export function Banner({
         accessible
         role={tone === 'error' ? 'alert' : 'status'}
         aria-live="polite"
-        style={styles.content}
+        style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
       >
         <Icon name={icon ?? TONE_ICONS[tone]} size={22} color={ink} />
         <View style={styles.texts}>
@@ -89,7 +94,6 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -43,7 +43,7 @@ export function FilterChip({
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} color={colors[color]} />}
-      <Text variant="label" color={color} style={styles.label}>
+      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={colors[color]} />}

@@ -14,7 +14,7 @@ export const RevealFieldContext = createContext<(field: ViewInstance | null) => 
   () => undefined,
 );
 
-interface KeyboardAwareScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
+interface KeyboardAwareScrollViewProps extends Omit<ScrollViewProps, 'onLayout'> {
   ref?: Ref<ScrollViewInstance>;
 }
 
@@ -22,6 +22,7 @@ interface KeyboardAwareScrollViewProps extends Omit<ScrollViewProps, 'onLayout' 
 export function KeyboardAwareScrollView({
   ref,
   children,
+  onScroll,
   ...props
 }: KeyboardAwareScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollViewInstance>(null);
@@ -53,8 +54,9 @@ export function KeyboardAwareScrollView({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       onLayout={handleLayout}
-      onScroll={({ nativeEvent }) => {
-        viewportRef.current.offset = nativeEvent.contentOffset.y;
+      onScroll={(event) => {
+        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
       }}
       scrollEventThrottle={16}
       {...props}

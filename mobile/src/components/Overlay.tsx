@@ -10,6 +10,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
 import { createStyles } from '@/theme/createStyles';
 import { motion, spacing } from '@/theme/tokens';
 
@@ -40,6 +41,8 @@ function OverlayModal({
 }: OverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A double tap on the control that opens the overlay would close it again.
+  const [isScrimLocked] = useDoubleTapLock(true);
   const progress = useSharedValue(0);
   const distance = ENTRANCE_DISTANCES[placement];
   useEffect(() => {
@@ -58,7 +61,12 @@ function OverlayModal({
       onRequestClose={onClose}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={isScrimLocked ? undefined : onClose}
+          style={styles.fill}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   KeyboardAvoidingView,
   type ScrollViewInstance,
@@ -48,6 +48,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const paddingHorizontal = MARGINS[margin];
   const hasTitleRow = Boolean(headerProps.title ?? headerProps.onBack ?? headerProps.right);
   const paddingBottom = footer ? spacing.xxl : insets.contentBottom;
@@ -57,10 +58,12 @@ export function Screen({
       <View style={{ paddingTop: insets.top, paddingHorizontal }}>
         {hasTitleRow && <ScreenHeader {...headerProps} />}
         {header}
+        {isScrolled && hasTitleRow && <View style={styles.divider} />}
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
           contentContainerStyle={[
             styles.content,
             { paddingHorizontal, paddingBottom },
@@ -83,5 +86,13 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm },
+  divider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.outlineVariant,
+  },
   fill: { flex: 1 },
 }));

@@ -27,7 +27,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const subtitleText = !!subtitle && <Text variant="secondary">{subtitle}</Text>;
+  const subtitleText = !!subtitle && (
+    <Text variant="secondary" numberOfLines={1}>
+      {subtitle}
+    </Text>
+  );
 
   if (!onBack) {
     return (

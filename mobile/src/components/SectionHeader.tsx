@@ -25,5 +25,5 @@ export function SectionHeader({ title, right }: SectionHeaderProps): ReactElemen
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

@@ -46,7 +46,9 @@ export function Sheet({
     >
       <View style={styles.header}>
         <View style={styles.fill}>
-          <Text variant="title">{title}</Text>
+          <Text variant="title" numberOfLines={3}>
+            {title}
+          </Text>
           {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         </View>
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />

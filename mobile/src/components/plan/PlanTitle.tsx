@@ -17,7 +17,7 @@ export function PlanTitle({
   const styles = useStyles();
   return (
     <View style={styles.column}>
-      <Text variant="title" isHeading={false}>
+      <Text variant="title" isHeading={false} numberOfLines={4}>
         {title}
       </Text>
       <PlanStatusTag status={status} />

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollViewInstance, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import {
   SECTION_COUNT,
 } from '@/domain/assessment';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
 import { SyncStatus } from '@/sync/SyncStatus';
@@ -43,9 +44,6 @@ const SECTIONS = [
 /** Android's back button dispatches GO_BACK, and the iOS swipe dispatches POP. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** A second tap on Next within this time would skip an optional section, or submit the plan. */
-const DOUBLE_TAP_WINDOW_MS = 400;
-
 interface AssessmentFormProps {
   content: DraftContent;
   profile: Profile;
@@ -71,7 +69,8 @@ export function AssessmentForm({
   const hasStorageError = useQueueState((state) => state.hasStorageError);
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-  const [isNextLocked, setIsNextLocked] = useState(false);
+  // A double tap on Next would skip an optional section, or submit the plan.
+  const [isNextLocked, setIsNextLocked] = useDoubleTapLock();
   const [scrollRequest, setScrollRequest] = useState<FormState['scrollRequest']>(null);
 
   const { answers, subjectLabel } = content;
@@ -109,12 +108,6 @@ export function AssessmentForm({
       setIsNextLocked(true);
     }
   }
-
-  useEffect(() => {
-    if (!isNextLocked) return;
-    const timer = setTimeout(() => setIsNextLocked(false), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, [isNextLocked]);
 
   usePreventRemove(section > 1, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) openSection(section - 1);

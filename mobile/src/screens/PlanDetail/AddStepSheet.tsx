@@ -21,6 +21,8 @@ import { useToast } from '@/components/Toast';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { MAX_DESCRIPTION_LENGTH, MAX_DUE_DATE, MAX_TITLE_LENGTH } from '@/domain/planLimits';
 
+import { useStyles } from './styles';
+
 interface AddStepSheetProps {
   planId: string;
   today: CalendarDate;
@@ -37,6 +39,7 @@ export function AddStepSheet({
 }: AddStepSheetProps): ReactElement {
   const { t } = useTranslation(['plan', 'common']);
   const navigation = useNavigation();
+  const styles = useStyles();
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const addStep = useAddStep(planId);
@@ -99,6 +102,7 @@ export function AddStepSheet({
                   label={t(`common:categories.${category}.short`)}
                   isSelected={field.value === category}
                   onPress={() => field.onChange(category)}
+                  style={styles.categoryChip}
                 />
               ))}
             </OptionGrid>

@@ -49,5 +49,6 @@ export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.primaryContainer,
   },
   resourceLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  categoryChip: { paddingHorizontal: spacing.xxs },
   footer: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));
