@@ -92,6 +92,8 @@ test('generation in progress', async ({ page }) => {
   await captureAfterText(page, 'Making the plan', 'generating');
   await setOnline(page, false);
   await captureAfterText(page, "We'll show the plan", 'generating-running-offline');
+  await pressButton(page, 'Close');
+  await captureAfterText(page, "We're making this plan", 'home-generating');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
@@ -144,7 +146,7 @@ test('draft limit', async ({ page }) => {
   const user = await createUser();
   await Promise.all(Array.from({ length: 50 }, () => createDraft(user)));
   await signIn(page, user);
-  await page.getByRole('button', { name: /^Continue/ }).waitFor();
+  await captureAfterText(page, 'Finish your assessment', 'home-draft');
   await pressButton(page, /^New plan/);
   await captureAfterText(page, '50 unfinished plans', 'assessment-draft-limit');
 });

@@ -78,7 +78,11 @@ test('loading and error', async ({ page }) => {
   await page.route(`${API_URL}/plans`, (route) => failure.then(() => route.abort()));
   await signIn(page, await createUser());
   await capture(page, '5 of 5 left', 'home-loading');
+  await openTab(page, 'Today');
+  await captureScreen(page, 'today-loading');
   failRequests();
+  await capture(page, "Can't connect", 'today-error');
+  await openTab(page, 'Home');
   await capture(page, "Can't connect", 'home-error');
   await openTab(page, 'Plans');
   await capture(page, "Can't connect", 'plans-error');
@@ -182,6 +186,8 @@ test('before separation, and milestones', async ({ page }) => {
   await capture(page, 'The whole plan is done', 'milestone-plan');
   await pressButton(page, 'Back');
   await capture(page, 'Every step is done', 'home-finished');
+  await openTab(page, 'Today');
+  await capture(page, 'Every step is done', 'today-finished');
 });
 
 test('Plans of a case manager', async ({ page }) => {
