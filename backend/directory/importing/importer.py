@@ -1,4 +1,5 @@
 from dataclasses import dataclass, field
+from datetime import date
 from pathlib import Path
 from typing import Any
 
@@ -22,7 +23,7 @@ class ImportResult:
     created_keys: list[str] = field(default_factory=list)
     # For each updated key, the old and new value of each changed field.
     changes_by_key: dict[str, dict[str, tuple[Any, Any]]] = field(default_factory=dict)
-    # Rows that differ from the file, and that staff updated on or after the file's date.
+    # Rows that differ from the file, but that _is_protected excludes from the update.
     protected_keys: list[str] = field(default_factory=list)
     unchanged_count: int = 0
     us_date_count: int = 0
@@ -56,13 +57,15 @@ def _parse_rows(rows: list[Row]) -> list[dict[str, Any]]:
     return listings
 
 
-def _has_newer_staff_update(stored: dict[str, Any], listing: dict[str, Any]) -> bool:
-    if stored["staff_updated_on"] is None:
-        return False
-    return listing["verified_at"] is None or listing["verified_at"] <= stored["staff_updated_on"]
+def _is_protected(stored: dict[str, Any], listing: dict[str, Any], *, only_newer: bool) -> bool:
+    """Return whether `listing` is not recent enough to overwrite `stored`."""
+    file_date = listing["verified_at"] or date.min
+    if only_newer and file_date <= (stored["verified_at"] or date.min):
+        return True
+    return stored["staff_updated_on"] is not None and file_date <= stored["staff_updated_on"]
 
 
-def _save_listings(listings: list[dict[str, Any]]) -> ImportResult:
+def _save_listings(listings: list[dict[str, Any]], *, only_newer: bool) -> ImportResult:
     # `active` is not an imported field, so no import reverses a deactivation.
     field_names = list(listings[0])
     locked_rows = Resource.objects.select_for_update().values(*field_names, "staff_updated_on")
@@ -81,7 +84,7 @@ def _save_listings(listings: list[dict[str, Any]]) -> ImportResult:
             if not changes:
                 result.unchanged_count += 1
                 continue
-            if _has_newer_staff_update(stored, listing):
+            if _is_protected(stored, listing, only_newer=only_newer):
                 result.protected_keys.append(key)
                 continue
             result.changes_by_key[key] = changes
@@ -99,14 +102,18 @@ def _save_listings(listings: list[dict[str, Any]]) -> ImportResult:
 
 @transaction.atomic
 def import_resources(
-    *, path: Path = SEED_PATH, encoding: str = DEFAULT_ENCODING, dry_run: bool = False
+    *,
+    path: Path = SEED_PATH,
+    encoding: str = DEFAULT_ENCODING,
+    dry_run: bool = False,
+    only_newer: bool = False,
 ) -> ImportResult:
     """Create or update a resource for each row, or raise InvalidFileError and change nothing."""
     rows = read_rows(path=path, columns=COLUMNS, encoding=encoding)
     if not rows:
         raise InvalidFileError(f"{path.name} has no rows below its header.")
     _import_sources()
-    result = _save_listings(_parse_rows(rows))
+    result = _save_listings(_parse_rows(rows), only_newer=only_newer)
     result.us_date_count = sum(bool(US_DATE.fullmatch(row.cells["verified_at"])) for row in rows)
     if dry_run:
         transaction.set_rollback(True)

@@ -60,10 +60,9 @@ def _parse_date(text: str) -> date | None:
     if match is None:
         raise error
     try:
-        value = date(int(match["year"]), int(match["month"]), int(match["day"]))
+        return date(int(match["year"]), int(match["month"]), int(match["day"]))
     except ValueError:
         raise error from None
-    return value
 
 
 def _parse_text(column: str, text: str) -> str:
@@ -76,7 +75,6 @@ def _parse_text(column: str, text: str) -> str:
     return text
 
 
-_COUNTY_DESCRIPTION = "a North Carolina county"
 _PARSERS: dict[str, Callable[[str], Any]] = {
     "key": partial(_parse_text, "key"),
     "name": partial(_parse_text, "name"),
@@ -85,7 +83,7 @@ _PARSERS: dict[str, Callable[[str], Any]] = {
         _parse_list,
         _create_choice_parser(Category.values, f"any of {'|'.join(Category.values)}"),
     ),
-    "county": _create_choice_parser(["", *COUNTIES], _COUNTY_DESCRIPTION),
+    "county": _create_choice_parser(["", *COUNTIES], "a North Carolina county"),
     "service_counties": partial(
         _parse_list,
         _create_choice_parser([STATEWIDE, *COUNTIES], f'"{STATEWIDE}" or counties separated by |'),

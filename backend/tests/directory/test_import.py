@@ -35,6 +35,18 @@ def test_update_keeps_the_resource_id(write_csv):
     assert Resource.objects.get(id=resource_id).name == "Renamed"
 
 
+@pytest.mark.parametrize(
+    ("verified_at", "expected_name"),
+    [("", "Test Shelter"), ("2025-03-04", "Test Shelter"), ("2025-03-05", "Renamed")],
+)
+def test_only_newer_updates_only_from_a_later_date(write_csv, verified_at, expected_name):
+    run_import(write_csv({}))
+
+    run_import(write_csv({"name": "Renamed", "verified_at": verified_at}), "--only-newer")
+
+    assert Resource.objects.get().name == expected_name
+
+
 def test_resource_missing_from_the_file_is_kept(write_csv):
     run_import(write_csv({}))
 

@@ -82,3 +82,16 @@ def test_empty_secret_stops_the_process_with_its_name(deployment, name):
 
     assert result.returncode != 0
     assert "SECRET_KEY must be set" in result.stderr
+
+
+def test_release_keeps_a_listing_that_the_operator_has_imported(deployment):
+    # The state after an import of a corrected file: no staff edit is recorded.
+    [(key,)] = deployment.execute_sql(
+        "UPDATE directory_resource SET hours = 'Corrected' "
+        "WHERE key = (SELECT min(key) FROM directory_resource) RETURNING key"
+    )
+
+    assert deployment.run_command(read_procfile()["release"]).returncode == 0
+
+    statement = "SELECT hours FROM directory_resource WHERE key = %s"
+    assert deployment.execute_sql(statement, key) == [("Corrected",)]

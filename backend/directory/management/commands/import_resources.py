@@ -22,11 +22,20 @@ class Command(BaseCommand):
             "file", nargs="?", type=Path, default=SEED_PATH, help="default: the seed"
         )
         parser.add_argument("--dry-run", action="store_true", help="list the changes; save nothing")
+        parser.add_argument(
+            "--only-newer",
+            action="store_true",
+            help="update a listing only from a row with a later verified_at",
+        )
         parser.add_argument("--encoding", default=DEFAULT_ENCODING, help="default: UTF-8")
 
-    def handle(self, *, file: Path, dry_run: bool, encoding: str, **options: Any) -> None:
+    def handle(
+        self, *, file: Path, dry_run: bool, only_newer: bool, encoding: str, **options: Any
+    ) -> None:
         try:
-            result = import_resources(path=file, encoding=encoding, dry_run=dry_run)
+            result = import_resources(
+                path=file, encoding=encoding, dry_run=dry_run, only_newer=only_newer
+            )
         except InvalidFileError as error:
             summary = f"Nothing was imported. Errors: {len(error.messages)}."
             raise CommandError("\n".join([summary, *error.messages[:MAX_PRINTED_ERRORS]])) from None
@@ -38,7 +47,7 @@ class Command(BaseCommand):
             f"{'Dry run, nothing saved' if dry_run else 'Imported'}: "
             f"{len(result.created_keys)} new, {len(result.changes_by_key)} updated, "
             f"{result.unchanged_count} unchanged, "
-            f"{len(result.protected_keys)} skipped for a newer staff update."
+            f"{len(result.protected_keys)} skipped as not newer."
         )
 
     def _print_changes(self, result: ImportResult) -> None:
@@ -48,4 +57,4 @@ class Command(BaseCommand):
             for name, (old_value, new_value) in changes.items():
                 self.stdout.write(f"update {key}: {name} '{old_value}' -> '{new_value}'")
         for key in result.protected_keys:
-            self.stdout.write(f"skip {key}: staff updated it on or after the row's verified_at")
+            self.stdout.write(f"skip {key}: it was updated on or after the row's verified_at")
