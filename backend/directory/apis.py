@@ -4,7 +4,6 @@ from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from directory.search.selectors import search_resources
@@ -21,6 +20,7 @@ from directory.serializers import (
     ResourceSerializer,
 )
 from directory.services import report_problem
+from directory.throttles import ProblemReportThrottle
 
 
 class ResourceListApi(APIView):
@@ -47,11 +47,6 @@ class ResourceDetailApi(APIView):
         if not resources:
             raise Http404
         return Response(resources[0])
-
-
-class ProblemReportThrottle(UserRateThrottle):
-    scope = "problem_report"
-    rate = "20/hour"
 
 
 class ProblemReportApi(APIView):

@@ -9,7 +9,7 @@ from django.core.exceptions import ValidationError
 from django.utils import timezone
 
 SHORT_CODES = ("211", "988")
-# A box around North Carolina; it catches swapped columns and a missing minus sign.
+# North Carolina's bounding box, which detects swapped columns and a missing minus sign.
 COORDINATE_RANGES = {"lat": (33.7, 36.7), "lng": (-84.4, -75.3)}
 
 

@@ -1,5 +1,5 @@
 import pytest
-from django.core.cache import cache
+from django.core.cache import caches
 
 from directory.importing.importer import import_resources
 from directory.models import Resource, SearchWord, Source
@@ -8,8 +8,9 @@ from tests.factories import UserFactory
 
 
 @pytest.fixture(autouse=True)
-def _flush_redis():
-    cache.clear()
+def _clear_caches():
+    for cache in caches.all():
+        cache.clear()
 
 
 @pytest.fixture(autouse=True)

@@ -92,7 +92,9 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL = read_required("REDIS_URL")
 CACHES = {
-    "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}
+    "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL},
+    # For derived data that a read needs, so that reads work while Redis is down.
+    "process": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
 }
 CHANNEL_LAYERS = {
     "default": {
@@ -155,6 +157,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "password_change": "10/hour",
         "generate_plan": "60/hour",
         "account_export": "10/hour",
+        "problem_report": "20/hour",
         "admin_login_address": "30/hour",
         "admin_login_email": "10/hour",
     },

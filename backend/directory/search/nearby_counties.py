@@ -1,6 +1,6 @@
 import math
 
-from django.core.cache import cache
+from django.core.cache import caches
 from django.db.models import Avg
 
 from directory.models import Resource
@@ -23,6 +23,7 @@ def _compute_county_centers() -> dict[str, tuple[float, float]]:
 
 def get_nearby_counties(*, county: str) -> list[str]:
     """Return other counties, nearest first, by the mean position of each county's listings."""
+    cache = caches["process"]
     centers = cache.get_or_set("county_centers", _compute_county_centers, CENTERS_CACHE_SECONDS)
     if not centers or county not in centers:
         return []

@@ -26,7 +26,7 @@ def _fetch_results(resources: QuerySet[Resource], limit: int) -> list[ResourceJs
 
 
 def _search_nearby_counties(query: ParsedQuery, filters: ResourceFilters) -> list[ResourceJson]:
-    """Return the nearest listings of the best-fitting regional types that the county lacks."""
+    """Return the nearest listings of the most relevant regional types that the county lacks."""
     best_types = {need.resource_types[0] for need in query.needs}
     missing_types = {key for key in best_types if RESOURCE_TYPES[key].is_regional}
     local_resources = filter_resources(filters=filters).filter(resource_type__in=missing_types)

@@ -11,9 +11,9 @@ SYNONYMS_PATH = DATA_DIRECTORY / "search_synonyms.yaml"
 
 @dataclass(frozen=True)
 class Need:
-    # The best-fitting type is first.
+    # The most relevant type is first.
     resource_types: tuple[str, ...]
-    # Words that mark a listing of those types as an especially good fit.
+    # Words that mark a listing of those types as more relevant.
     preferred_words: tuple[str, ...] = ()
     # An urgent need outranks every other match in the same query.
     is_urgent: bool = False

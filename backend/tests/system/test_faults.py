@@ -101,6 +101,12 @@ def test_route_that_needs_redis_returns_503_while_it_is_down(deployment, session
     assert (response.status_code, response.json()) == (503, UNAVAILABLE_BODY)
 
 
+def test_search_of_nearby_counties_succeeds_while_redis_is_down(deployment, session):
+    deployment.stop("redis")
+
+    assert session.call("GET", "/resources?county=Tyrrell&includeServiceArea=true&q=dmv")
+
+
 @pytest.mark.parametrize(
     ("name", "expected_statuses"), [("worker", {200}), ("redis", {200}), ("postgres", {200, 503})]
 )
