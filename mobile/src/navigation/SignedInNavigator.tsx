@@ -15,6 +15,7 @@ import { ResourceDetailScreen } from '@/screens/ResourceDetail/ResourceDetailScr
 import { RoleSelectScreen } from '@/screens/RoleSelect/RoleSelectScreen';
 import { StepDetailScreen } from '@/screens/StepDetail/StepDetailScreen';
 
+import { renderScreenLayout } from './screenLayout';
 import { Stack, TRANSITIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -22,7 +23,7 @@ export function SignedInNavigator(): ReactNode {
   const profile = useProfile().data;
 
   return (
-    <Stack.Navigator screenOptions={TRANSITIONS.detail}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={TRANSITIONS.detail}>
       {!profile && <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />}
       {profile && !profile.role && (
         <Stack.Screen name="RoleSelect" component={RoleSelectScreen} options={TRANSITIONS.fade} />

@@ -9,6 +9,7 @@ import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { TodayScreen } from '@/screens/Today/TodayScreen';
 
 import type { TabParams } from './routes';
+import { renderScreenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -16,7 +17,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   useOpenTodayOnPress();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Plans" component={PlansScreen} />
