@@ -32,10 +32,10 @@ export function StepList({ plan }: { plan: Plan }): ReactElement {
   const today = useToday();
   const setDone = useSetDone(plan);
   const listRef = useRef<FlatList<Row>>(null);
-  const { listCallbacks, visibleSectionKey, scrollToRow } = useSectionScroll(listRef);
   const [isAddingStep, setIsAddingStep] = useState(false);
   const sections = groupStepsBySection(plan);
   const rows = buildRows(sections);
+  const { listCallbacks, visibleSectionKey, scrollToSection } = useSectionScroll(listRef, rows);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     switch (row.type) {
@@ -44,12 +44,7 @@ export function StepList({ plan }: { plan: Plan }): ReactElement {
           <SectionChips
             sections={sections}
             selectedKey={visibleSectionKey ?? sections[0]?.key}
-            onSelect={(sectionKey, barHeight) =>
-              scrollToRow(
-                rows.findIndex(({ key }) => key === sectionKey),
-                barHeight,
-              )
-            }
+            onSelect={scrollToSection}
             onAddStep={() => setIsAddingStep(true)}
           />
         );

@@ -9,20 +9,24 @@ import type { Row } from './rows';
 const RETRY_DELAY_MS = 50;
 
 type ListCallbacks = Required<
-  Pick<FlatListProps<Row>, 'onViewableItemsChanged' | 'onScrollToIndexFailed'>
+  Pick<FlatListProps<Row>, 'onViewableItemsChanged' | 'onScrollBeginDrag' | 'onScrollToIndexFailed'>
 >;
 
 interface SectionScroll {
   listCallbacks: ListCallbacks;
   visibleSectionKey: SectionKey | undefined;
   /** `viewOffset` is the height of the sticky bar that covers the top of the list. */
-  scrollToRow: (index: number, viewOffset: number) => void;
+  scrollToSection: (sectionKey: SectionKey, viewOffset: number) => void;
 }
 
 /** Tracks the section at the top of the list, and scrolls to rows that may not be rendered yet. */
-export function useSectionScroll(listRef: RefObject<FlatList<Row> | null>): SectionScroll {
+export function useSectionScroll(
+  listRef: RefObject<FlatList<Row> | null>,
+  rows: readonly Row[],
+): SectionScroll {
   const isReducedMotion = useReducedMotion();
-  const [visibleSectionKey, setVisibleSectionKey] = useState<SectionKey>();
+  const [viewableKeys, setViewableKeys] = useState<SectionKey[]>([]);
+  const [requestedKey, setRequestedKey] = useState<SectionKey>();
   const viewOffsetRef = useRef(0);
   const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(retryTimerRef.current), []);
@@ -33,12 +37,18 @@ export function useSectionScroll(listRef: RefObject<FlatList<Row> | null>): Sect
     listRef.current?.scrollToIndex({ index, viewOffset, animated: !isReducedMotion });
   }
 
+  function scrollToSection(sectionKey: SectionKey, viewOffset: number): void {
+    setRequestedKey(sectionKey);
+    scrollToRow(
+      rows.findIndex(({ key }) => key === sectionKey),
+      viewOffset,
+    );
+  }
+
   // Held in state because FlatList does not accept a new onViewableItemsChanged.
   const [onViewableItemsChanged] = useState<ListCallbacks['onViewableItemsChanged']>(() => {
     const handleChange: ListCallbacks['onViewableItemsChanged'] = ({ viewableItems }) => {
-      const sectionKeys = viewableItems.flatMap(({ item }) => item.sectionKey ?? []);
-      // The first viewable row lies under the sticky bar.
-      setVisibleSectionKey(sectionKeys[1] ?? sectionKeys[0]);
+      setViewableKeys(viewableItems.flatMap(({ item }) => item.sectionKey ?? []));
     };
     return handleChange;
   });
@@ -53,9 +63,16 @@ export function useSectionScroll(listRef: RefObject<FlatList<Row> | null>): Sect
     );
   };
 
+  // The first viewable row lies under the sticky bar.
+  const topKey = viewableKeys[1] ?? viewableKeys[0];
   return {
-    listCallbacks: { onViewableItemsChanged, onScrollToIndexFailed },
-    visibleSectionKey,
-    scrollToRow,
+    listCallbacks: {
+      onViewableItemsChanged,
+      onScrollBeginDrag: () => setRequestedKey(undefined),
+      onScrollToIndexFailed,
+    },
+    // A short last section cannot scroll to the top, so a requested section takes precedence.
+    visibleSectionKey: viewableKeys.find((key) => key === requestedKey) ?? topKey,
+    scrollToSection,
   };
 }
