@@ -116,6 +116,11 @@ test('generation with the server unreachable', async ({ page }) => {
   await page.route(`${API_URL}/plans/generate`, (route) => route.abort());
   await pressButton(page, 'Make the plan');
   await captureAfterText(page, "Can't connect", 'generating-unreachable');
+  await page.route(`${API_URL}/plans/generate`, (route) =>
+    route.fulfill({ status: 503, json: { code: 'service_unavailable', message: '' } }),
+  );
+  await pressButton(page, 'Retry');
+  await captureAfterText(page, "isn't answering", 'generating-server-error');
 });
 
 test('refused answers, and a draft that does not load', async ({ page }) => {

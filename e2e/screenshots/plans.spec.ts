@@ -109,6 +109,8 @@ test('Plan Detail', async ({ page }) => {
   await capture(page, 'Release date', 'plan');
   await pressButton(page, /^Release date/);
   await capture(page, 'Move the dates', 'plan-reschedule');
+  await chooseDate(page, getDate(90), /^New date/);
+  await capture(page, 'Only the dates move', 'plan-reschedule-far');
   await pressButton(page, 'Close');
   // A browser does not report rows that a resize moved, so the list is opened again.
   await pressButton(page, 'Back');

@@ -54,3 +54,15 @@ test('refused notes', async ({ page }) => {
 
   await captureState(page, 'Copy notes', 'sync-refused-notes');
 });
+
+test('unreadable edit', async ({ page }) => {
+  const { user } = await openHome(page);
+  await page.evaluate(
+    (key) => localStorage.setItem(key, 'AAAA'),
+    `storage/account/${user.id}/edit/1`,
+  );
+
+  await page.reload();
+
+  await captureState(page, "couldn't read a change", 'sync-unreadable');
+});
