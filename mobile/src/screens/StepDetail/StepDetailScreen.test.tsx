@@ -21,6 +21,23 @@ async function typeNotes(text: string) {
   await fireEvent.changeText(screen.getByLabelText('Notes'), text);
 }
 
+describe('the step checkbox', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [0, false],
+    [500, true],
+  ])('pressed %i ms after the screen opens is checked: %s', async (delayMs, checked) => {
+    await renderStep();
+    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+
+    await press('checkbox', 'Step done');
+
+    expect(screen.getByRole('checkbox', { name: 'Step done', checked })).toBeOnTheScreen();
+  });
+});
+
 describe('notes', () => {
   test('reach the server when the screen is left right after typing', async () => {
     const { serverStep } = await renderStep();

@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { splitParagraphs } from '@/domain/planSections';
+import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useStyles } from './styles';
@@ -42,6 +43,8 @@ export function StepHeader({ plan, step, today }: StepSectionProps): ReactElemen
   const { categories, colors } = useAppTheme();
   const styles = useStyles();
   const setDone = useSetDone(plan);
+  // A double tap on the step's card would tick the step, which hides its tasks from Today.
+  const [isDoneLocked] = useDoubleTapLock(true);
   const pastel = categories[step.category];
   return (
     <PastelCard colors={pastel} style={styles.headerCard}>
@@ -67,7 +70,9 @@ export function StepHeader({ plan, step, today }: StepSectionProps): ReactElemen
       <CheckboxRow
         label={t('done')}
         isChecked={step.done}
-        onChange={(done) => setDone({ stepId: step.id }, done)}
+        onChange={(done) => {
+          if (!isDoneLocked) setDone({ stepId: step.id }, done);
+        }}
         style={styles.doneRow}
       />
     </PastelCard>
