@@ -9,7 +9,6 @@ import { Tag } from '../Tag';
 const ICONS = { safety: 'shield-outline', legal: 'gavel', deadline: 'timer-sand' } as const;
 
 function getStepMark({ kind, isDeadline }: Step): keyof typeof ICONS | null {
-  // A deadline's date can lie months past the phase that lists it, and the mark explains why.
   if (isDeadline) return 'deadline';
   return kind === 'routine' ? null : kind;
 }

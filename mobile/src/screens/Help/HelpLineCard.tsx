@@ -54,7 +54,7 @@ export function HelpLineCard({ line }: { line: HelpLine }): ReactElement {
           icon="phone"
           label={t('call', { phone })}
           aria-label={t('callLabel', { phone, name })}
- accessibilityHint={getSpokenPhone(phone)}
+          accessibilityHint={getSpokenPhone(phone)}
           onPress={() => links.call(phone)}
           style={styles.button}
         />
@@ -64,7 +64,7 @@ export function HelpLineCard({ line }: { line: HelpLine }): ReactElement {
             icon="message-text"
             label={t('text', { phone: textNumber })}
             aria-label={t('textLabel', { phone: textNumber, name })}
- accessibilityHint={getSpokenPhone(textNumber)}
+            accessibilityHint={getSpokenPhone(textNumber)}
             onPress={() => links.text(textNumber)}
             style={styles.button}
           />

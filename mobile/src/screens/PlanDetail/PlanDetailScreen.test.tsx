@@ -61,6 +61,13 @@ test('a legal step with a deadline is marked as a deadline', async () => {
   expect(screen.getByText('Deadline')).toBeOnTheScreen();
 });
 
+test('a deadline step shows the date of its next task', async () => {
+  const tasks = [createTask({ dueDate: '2090-02-20' })];
+  await renderPlan({ steps: [createStep({ isDeadline: true, dueDate: '2090-08-18', tasks })] });
+
+  expect(screen.getByText('Next task Feb 20, 2090')).toBeOnTheScreen();
+});
+
 test('a military plan says separation and never release', async () => {
   await renderPlan({ transitionType: 'military', steps: [createStep({ isBeforeRelease: true })] });
   expect(screen.getByRole('heading', { name: 'Before separation' })).toBeOnTheScreen();

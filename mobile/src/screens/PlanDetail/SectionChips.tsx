@@ -57,7 +57,9 @@ export function SectionChips({
               role="button"
               icon={steps.every(({ done }) => done) ? 'check-bold' : undefined}
               label={t(`common:phases.${key}`)}
-              aria-label={t('goToSection', { section: t(`common:phases.${key}`) })}
+              aria-label={t(key === selectedKey ? 'currentSection' : 'goToSection', {
+                section: t(`common:phases.${key}`),
+              })}
               isSelected={key === selectedKey}
               onPress={() => onSelect(key, barHeightRef.current)}
             />

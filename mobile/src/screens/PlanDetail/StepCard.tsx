@@ -15,9 +15,10 @@ import { formatDueText } from '@/components/plan/dueText';
 import { formatStepMark, StepMarkTag } from '@/components/plan/StepMarkTag';
 import type { SetDone } from '@/components/plan/useSetDone';
 import { ScalePressable } from '@/components/ScalePressable';
+import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { type CalendarDate, formatShortDate } from '@/domain/calendarDate';
 import { getLinkedResources, splitParagraphs } from '@/domain/planSections';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -33,6 +34,13 @@ interface StepCardProps {
 
 function formatResourceName(t: TFunction<'plan'>, { name, active }: Resource): string {
   return active ? name : t('resourceUnavailable', { name });
+}
+
+/** A deadline step is listed in the phase of its tasks, which can be months before its due date. */
+function formatNextTaskDate(t: TFunction<'plan'>, step: Step, today: CalendarDate): string | null {
+  const nextTask = step.isDeadline && !step.done && step.tasks.find(({ done }) => !done);
+  if (!nextTask || nextTask.dueDate >= step.dueDate) return null;
+  return t('nextTask', { date: formatShortDate(nextTask.dueDate, today) });
 }
 
 function ResourceLine({ resource }: { resource: Resource }): ReactElement {
@@ -62,6 +70,7 @@ export const StepCard = memo(function StepCard({
   const navigation = useNavigation();
   const linkedResources = getLinkedResources({ resources }, step);
   const [introduction] = splitParagraphs(step.description);
+  const nextTaskDate = formatNextTaskDate(t, step, today);
   // The legal mark already names that category.
   const hasCategoryTag = step.isDeadline || step.kind !== 'legal' || step.category !== 'legal';
   return (
@@ -76,6 +85,7 @@ export const StepCard = memo(function StepCard({
         aria-label={joinLabels(
           t('openStep'),
           step.title,
+          nextTaskDate,
           formatDueText(t, step, today),
           hasCategoryTag && t(`common:categories.${step.category}.short`),
           formatStepMark(t, step),
@@ -96,6 +106,7 @@ export const StepCard = memo(function StepCard({
           <Icon name="chevron-right" size={22} />
         </View>
         <WrapRow style={styles.tags}>
+          {nextTaskDate && <Tag icon="flag-outline" label={nextTaskDate} />}
           <DueTag item={step} today={today} />
           {hasCategoryTag && <CategoryTag category={step.category} />}
           <StepMarkTag step={step} />

@@ -44,11 +44,7 @@ export const PlanCard = memo(function PlanCard({
   const percentText = t('common:progress.percent', { percent: plan.percentDone });
   const subjectText = plan.subjectLabel && t('plan:forSubject', { label: plan.subjectLabel });
   const createdDate = formatShortDate(toCalendarDate(new Date(plan.createdAt)), today);
-  const lines = [
-    subjectText,
-    t('started', { date: createdDate }),
-    isArchived ? null : nextDueText,
-  ];
+  const lines = [subjectText, t('started', { date: createdDate }), isArchived ? null : nextDueText];
   const shownOverdueText = isArchived ? null : overdueText;
   return (
     <View>
