@@ -13,5 +13,6 @@ const createProject = (platform) => ({
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   passWithNoTests: false,
-  testTimeout: 60_000,
+  // With a cold cache, the first whole-app test of a worker also transforms React Native.
+  testTimeout: 180_000,
 };
