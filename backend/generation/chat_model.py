@@ -19,6 +19,8 @@ MAX_RESPONSE_BYTE_COUNT = 1_000_000
 MIN_REPORTED_PROMPT_SHARE = 0.65
 # The client rejects an empty key, and reads OPENAI_API_KEY when given none.
 PLACEHOLDER_API_KEY = "unused"
+# Shared between calls, because each new context parses the whole CA bundle.
+SSL_CONTEXT = httpx2.create_ssl_context()
 STATUS_FAILURE_CODES = {
     401: FailureCode.MODEL_UNAUTHORIZED,
     403: FailureCode.MODEL_UNAUTHORIZED,
@@ -82,7 +84,9 @@ class ChatPlanModel:
                 max_retries=0,
                 timeout=None,
                 # A redirect would send the answers to a host that the operator did not choose.
-                http_client=openai.DefaultAsyncHttpxClient(follow_redirects=False),
+                http_client=openai.DefaultAsyncHttpxClient(
+                    follow_redirects=False, verify=SSL_CONTEXT
+                ),
             ) as client,
             client.chat.completions.with_streaming_response.create(
                 model=self.model_name,
