@@ -15,7 +15,6 @@ import { formatDueText } from '@/components/plan/dueText';
 import { formatStepMark, StepMarkTag } from '@/components/plan/StepMarkTag';
 import type { SetDone } from '@/components/plan/useSetDone';
 import { ScalePressable } from '@/components/ScalePressable';
-import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
 import { type CalendarDate, formatShortDate } from '@/domain/calendarDate';
@@ -85,10 +84,10 @@ export const StepCard = memo(function StepCard({
         aria-label={joinLabels(
           t('openStep'),
           step.title,
-          nextTaskDate,
           formatDueText(t, step, today),
           hasCategoryTag && t(`common:categories.${step.category}.short`),
           formatStepMark(t, step),
+          nextTaskDate,
           introduction,
           ...linkedResources.map((resource) => formatResourceName(t, resource)),
         )}
@@ -106,11 +105,11 @@ export const StepCard = memo(function StepCard({
           <Icon name="chevron-right" size={22} />
         </View>
         <WrapRow style={styles.tags}>
-          {nextTaskDate && <Tag icon="flag-outline" label={nextTaskDate} />}
           <DueTag item={step} today={today} />
           {hasCategoryTag && <CategoryTag category={step.category} />}
           <StepMarkTag step={step} />
         </WrapRow>
+        {nextTaskDate && <Text variant="label">{nextTaskDate}</Text>}
         {introduction && (
           <Text variant="secondary" numberOfLines={2}>
             {introduction}
