@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.core.mail import send_mail
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
@@ -33,6 +33,9 @@ def send_reset_code(*, user: User) -> None:
             "attempt_count": 0,
         },
     )
+    if not connection.in_atomic_block:
+        # Worker threads outnumber the pool's connections, and each SMTP command can time out.
+        connection.close()
     send_mail(
         subject="Your Stepwell code",
         message=(

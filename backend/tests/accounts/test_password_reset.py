@@ -3,9 +3,11 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from django.db import connection
 from django.utils import timezone
 
 from accounts.models import PasswordResetCode
+from accounts.tasks import send_reset_code_task
 from tests.clients import create_client
 
 NEW_PASSWORD = "a different passphrase"
@@ -66,3 +68,16 @@ def test_request_for_an_unknown_email_succeeds_and_sends_nothing(anonymous_clien
     response = anonymous_client.post("/auth/reset-request", {"email": "unknown@example.com"})
 
     assert (response.status_code, mailoutbox) == (204, [])
+
+
+@pytest.mark.django_db(transaction=True)
+def test_database_connection_is_released_while_the_email_is_sent(user, monkeypatch):
+    open_connections = []
+    monkeypatch.setattr(
+        "accounts.password_reset.send_mail",
+        lambda **_: open_connections.append(connection.connection),
+    )
+
+    send_reset_code_task(str(user.id))
+
+    assert open_connections == [None]
