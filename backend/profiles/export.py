@@ -15,6 +15,7 @@ from core.renderers import OrjsonRenderer
 from generation.models import GenerationLog
 from plans.attachments.selectors import get_attachment_jpeg
 from plans.models import Attachment, Plan, Step, Task
+from plans.selectors import list_plans
 
 logger = logging.getLogger(__name__)
 
@@ -45,15 +46,25 @@ def _export_rows(rows: QuerySet[Any]) -> list[dict[str, Any]]:
     ]
 
 
+def _apply_derived_statuses(*, user: User, plan_rows: list[dict[str, Any]]) -> None:
+    """Replace the stored status, which stays `generating` if the worker died, with the API's."""
+    items_by_id = {item["id"]: item for item in list_plans(user=user)}
+    for row in plan_rows:
+        if item := items_by_id.get(row["id"]):
+            row.update(status=item["status"], failureCode=item["failureCode"])
+
+
 def export_account(*, user: User) -> dict[str, Any]:
     """Return every column of every row held about `user`, decrypted, except credential hashes."""
+    tables = {
+        key: _export_rows(model._base_manager.filter(**{user_lookup: user}))
+        for key, (model, user_lookup) in EXPORTED_TABLES.items()
+    }
+    _apply_derived_statuses(user=user, plan_rows=tables["plans"])
     return {
         "exportedAt": timezone.now(),
         "account": _export_rows(User.objects.filter(pk=user.pk))[0],
-        **{
-            key: _export_rows(model._base_manager.filter(**{user_lookup: user}))
-            for key, (model, user_lookup) in EXPORTED_TABLES.items()
-        },
+        **tables,
     }
 
 

@@ -1,8 +1,9 @@
 import pytest
+from django.utils import timezone
 
 from accounts.models import User
 from profiles.export import EXPORTED_TABLES
-from tests.factories import UserFactory
+from tests.factories import PlanFactory, UserFactory
 from tests.user_data import USER_MODELS, create_user_data, get_export
 
 # Staff permissions are grants by the operator, and hold nothing that a user supplied.
@@ -34,6 +35,14 @@ def test_export_is_decrypted(client, user):
     assert export["drafts"][0]["answers"] == {"county": "Wake"}
     assert export["plans"][0]["subjectLabel"] == "J. D."
     assert export["steps"][0]["notes"] == "Café at 9"
+
+
+def test_plan_generating_past_its_deadline_is_exported_as_failed(client, user):
+    PlanFactory(user=user, status="generating", generation_deadline=timezone.now())
+
+    [plan] = get_export(client)["plans"]
+
+    assert (plan["status"], plan["failureCode"]) == ("failed", "timeout")
 
 
 @pytest.mark.parametrize("lookup", ["password", "tokens__digest", "passwordresetcode__digest"])
