@@ -77,6 +77,20 @@ test.each([
   expect(getTicks(planServer.plans[0])).toEqual([true, true, true]);
 });
 
+test('a reconnection sends the edits without waiting for the backoff', async () => {
+  const { queue, server, planServer } = await startSync([plan]);
+  onlineManager.setOnline(false);
+  server.handle('PATCH /tasks/:id', () => createErrorResponse(500, 'server_error'));
+  queue.enqueue(createTick(0));
+  await advanceTime();
+  server.handle('PATCH /tasks/:id', planServer.handlers['PATCH /tasks/:id']);
+
+  onlineManager.setOnline(true);
+  await advanceTime();
+
+  expect(getTicks(planServer.plans[0])).toEqual([true, false, false]);
+});
+
 test('retries back off to one or two a minute and have no limit', async () => {
   const { queue, server } = await startSync([plan]);
   server.handle('PATCH /tasks/:id', () => createErrorResponse(500, 'server_error'));

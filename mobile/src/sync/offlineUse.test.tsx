@@ -61,7 +61,7 @@ test('an edit that received a 503 stays ticked, and is sent when the server reco
 
   services.server.handle('PATCH /tasks/:id', planServer.handlers['PATCH /tasks/:id']);
 
-  await waitFor(() => expect(screen.queryByText(/waiting/)).toBeNull(), { timeout: 10_000 });
+  await waitFor(() => expect(screen.queryByText(/waiting/)).toBeNull());
   expect(planServer.plans[0]!.steps[0]!.tasks[0]!.done).toBe(true);
 });
 

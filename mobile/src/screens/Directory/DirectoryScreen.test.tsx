@@ -228,8 +228,6 @@ describe('search and offline use', () => {
 
     await press('radio', 'Alamance');
 
-    expect(
-      await screen.findByText('Open saved Wake County', {}, { timeout: 5000 }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Open saved Wake County')).toBeOnTheScreen();
   });
 });

@@ -45,7 +45,7 @@ async function renderLastSection() {
 const READY_PLAN = { status: 'ready', title: 'A steady start', steps: [createStep()] } as Plan;
 
 const submit = () => press('button', 'Make the plan');
-const findPlanDetail = () => screen.findByRole('button', { name: 'Export' }, { timeout: 5000 });
+const findPlanDetail = () => screen.findByRole('button', { name: 'Export' });
 
 async function readStoredText(services: FakeServices) {
   const { storage } = getAccount(await restartSession(services));
@@ -209,7 +209,7 @@ describe('a 503 during generation', () => {
     await submit();
     await updatePlan({});
     services.server.handle('GET /plans', () => createErrorResponse(503, 'service_unavailable'));
-    await screen.findByText(/^We can't check on the plan/, {}, { timeout: 10_000 });
+    await screen.findByText(/^We can't check on the plan/);
     const endOutage = () => services.server.handle('GET /plans', handlers['GET /plans']);
     return { updatePlan, endOutage };
   }

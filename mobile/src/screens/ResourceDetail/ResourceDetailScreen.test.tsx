@@ -32,9 +32,8 @@ function installPlan(services: FakeServices, resources: Resource[]) {
 }
 
 async function waitForStepResourceIds({ server }: FakeServices, expectedIds: string[]) {
-  await waitFor(
-    () => expect(server.getRequests('PATCH /steps')[0]?.body.resourceIds).toEqual(expectedIds),
-    { timeout: 5000 },
+  await waitFor(() =>
+    expect(server.getRequests('PATCH /steps')[0]?.body.resourceIds).toEqual(expectedIds),
   );
 }
 

@@ -45,9 +45,7 @@ describe('notes', () => {
 
     await press('button', 'Back');
 
-    await waitFor(() => expect(serverStep.notes).toBe('Ask for the intake desk'), {
-      timeout: 5_000,
-    });
+    await waitFor(() => expect(serverStep.notes).toBe('Ask for the intake desk'));
   });
 
   test('typed offline survive the app being closed', async () => {
@@ -76,7 +74,7 @@ describe('notes', () => {
   test('are not replaced by a refetch during typing', async () => {
     const { serverPlan, serverStep } = await renderStep();
     await typeNotes('Mine');
-    await waitFor(() => expect(serverStep.notes).toBe('Mine'), { timeout: 5_000 });
+    await waitFor(() => expect(serverStep.notes).toBe('Mine'));
 
     Object.assign(serverStep, { notes: 'From another phone', title: 'Refetched' });
     serverPlan.revision += 1;
