@@ -5,6 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { createFakeServices } from '@test/fakeServices';
+import { press } from '@test/interactions';
 
 import { nativeDatePicker } from '@/device/datePicker';
 import { DeviceContext } from '@/device/DeviceContext';
@@ -54,7 +55,7 @@ test('a busy button ignores presses', async () => {
   const onPress = jest.fn();
   await renderComponent(<Button label="Save" isBusy onPress={onPress} />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await press('button', 'Save');
 
   expect(onPress).not.toHaveBeenCalled();
 });
@@ -95,12 +96,12 @@ test.each([
 });
 
 async function pickDate(date: Date) {
-  await fireEvent.press(screen.getByRole('button', { name: /^Due date/ }));
+  await press('button', /^Due date/);
   if (Platform.OS === 'android') {
     jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0].onValueChange!({} as never, date);
   } else {
     await fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, date);
-    await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    await press('button', 'Done');
   }
 }
 

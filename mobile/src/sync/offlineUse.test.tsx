@@ -2,6 +2,7 @@ import { installPlanServer } from '@test/fakes/planServer';
 import { createErrorResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
 import { createPlan, createStep, createTask } from '@test/fixtures/plans';
+import { press } from '@test/interactions';
 import { renderSignedInApp, restartApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -85,7 +86,7 @@ describe('a stored edit that cannot be read', () => {
   test('is reported once', async () => {
     const { services } = await restartWithUnreadableEdit();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+    await press('button', 'OK');
     await restartApp(services);
 
     await findTask();
@@ -94,7 +95,7 @@ describe('a stored edit that cannot be read', () => {
 
   test('is sent if a later launch can read it', async () => {
     const { services, planServer, repairEdit } = await restartWithUnreadableEdit();
-    await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+    await press('button', 'OK');
 
     repairEdit();
     await act(() => services.network.setOnline(true));
@@ -119,7 +120,7 @@ describe('notes on a step that was deleted elsewhere', () => {
   test('can be copied from the notice', async () => {
     const services = await showRefusalNotice();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Copy notes' }));
+    await press('button', 'Copy notes');
 
     expect(services.clipboard.copyText).toHaveBeenCalledWith('Ask for bed 4');
   });
@@ -127,7 +128,7 @@ describe('notes on a step that was deleted elsewhere', () => {
   test('return on the next launch if the notice is closed without OK', async () => {
     const services = await showRefusalNotice();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await press('button', 'Close');
     expect(screen.queryByText('Copy notes')).toBeNull();
     await restartApp(services);
 

@@ -1,5 +1,6 @@
 import { POSITIONS } from '@test/fakes/location';
 import { createFakeMapView } from '@test/fakes/mapView';
+import { press } from '@test/interactions';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
@@ -47,7 +48,6 @@ async function renderMap(MapView) {
   return { ...callbacks, setPosition: (position) => screen.rerender(createElement(position)) };
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const emitPageEvent = (event) =>
   fireEvent(screen.getByTestId('web-view'), 'message', {
     nativeEvent: { data: JSON.stringify(event) },
@@ -63,7 +63,7 @@ test('offers the list when the map does not load in time', async () => {
   const { onShowList } = await renderMap(createFakeMapView('pending'));
 
   await act(() => jest.advanceTimersByTime(MAP_LOAD_TIMEOUT_MS));
-  await pressButton('Show list');
+  await press('button', 'Show list');
 
   expect(onShowList).toHaveBeenCalled();
 });
@@ -72,7 +72,7 @@ test('requests the position, and centers on it when it arrives', async () => {
   const MapView = createFakeMapView();
   const { onLocate, setPosition } = await renderMap(MapView);
 
-  await pressButton('Show where I am');
+  await press('button', 'Show where I am');
   await setPosition(POSITIONS.raleigh);
 
   expect(onLocate).toHaveBeenCalled();
@@ -104,7 +104,7 @@ describe('with the WebView', () => {
     await renderMap(NativeMapView);
     await emitPageEvent({ type: 'rendered' });
 
-    await pressButton('Zoom in');
+    await press('button', 'Zoom in');
 
     expect(mockPostMessage).toHaveBeenLastCalledWith('{"type":"zoomIn"}');
   });
@@ -122,7 +122,7 @@ describe('with the WebView', () => {
     await fireEvent(screen.getByTestId('web-view'), 'renderProcessGone');
     expect(screen.queryByTestId('web-view')).toBeNull();
 
-    await pressButton('Retry');
+    await press('button', 'Retry');
 
     expect(screen.getByTestId('web-view')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { createFakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { press } from '@test/interactions';
 import { renderSignedInApp, restartApp } from '@test/renderApp';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 const PHOTO_BASE64 = Buffer.from(PHOTO_BYTES).toString('base64');
 
@@ -175,7 +175,7 @@ describe("the phone's copy", () => {
     await press('button', 'Take photo');
     await findButton('Open photo 1, Not sent');
     await restartApp(services);
-    await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+    await press('tab', 'Settings');
 
     await press('button', /^Sign out/);
     await press('button', 'Sign out anyway');

@@ -5,7 +5,7 @@ import { createPlan, createStep } from '@test/fixtures/plans';
 import { press } from '@test/interactions';
 import { renderOpenDraft } from '@test/openDraft';
 import { getAccount, restartSession } from '@test/session';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import type { Plan } from '@/api/generated/schema';
@@ -56,7 +56,7 @@ async function readStoredText(services: FakeServices) {
 
 it('saves the last answer before it requests the plan', async () => {
   const { services } = await renderLastSection();
-  await fireEvent.press(screen.getByRole('radio', { name: 'Bus' }));
+  await press('radio', 'Bus');
 
   await submit();
 
