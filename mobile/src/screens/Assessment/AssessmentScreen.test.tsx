@@ -2,11 +2,10 @@ import { installDraftServer } from '@test/fakes/draftServer';
 import { createFakeLocation, POSITIONS } from '@test/fakes/location';
 import { createFakeServices, type FakeServices } from '@test/fakeServices';
 import { createDraft } from '@test/fixtures/drafts';
-import { press } from '@test/interactions';
+import { installBackButton, press } from '@test/interactions';
 import { renderOpenDraft } from '@test/openDraft';
 import { renderSignedInApp, restartApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { MAX_OPEN_DRAFT_COUNT } from '@/domain/assessment';
 import { toCalendarDate } from '@/domain/calendarDate';
@@ -124,11 +123,11 @@ describe('navigation', () => {
   });
 
   it("opens the previous section on Android's back button", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBackButton = installBackButton();
     await renderOpenDraft(createFakeServices(), 3);
     await findSection(3);
 
-    await act(() => addListener.mock.calls.findLast(([, listener]) => listener({} as never)));
+    await pressBackButton();
 
     expect(await findSection(2)).toBeOnTheScreen();
   });

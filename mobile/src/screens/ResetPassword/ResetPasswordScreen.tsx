@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,14 +17,20 @@ export function ResetPasswordScreen({
   const [email, setEmail] = useState(route.params.email);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
+  // Android's back button and the iOS swipe return to the email form, as the header's button does.
+  usePreventRemove(isCodeSent, ({ data: { action } }) => {
+    if (action.type === 'POP_TO_TOP') navigation.dispatch(action);
+    else setIsCodeSent(false);
+  });
+
   if (isCodeSent) {
     return (
-      <Screen margin="wide" onBack={() => setIsCodeSent(false)}>
+      <Screen margin="wide" onBack={navigation.goBack}>
         <PageIntroduction
           title={t('reset.codeTitle')}
           message={t('reset.codeMessage', { email })}
         />
-        <CodeForm email={email} onSignInFailed={navigation.goBack} />
+        <CodeForm email={email} onSignInFailed={navigation.popToTop} />
       </Screen>
     );
   }
