@@ -5,6 +5,7 @@ import type { DeviceServices } from '@/device/services';
 import {
   type AccountStorage,
   createAccountStorage,
+  eraseAccountStorage,
   openAccountStorage,
 } from '@/storage/accountStorage';
 
@@ -91,6 +92,15 @@ export class SessionManager {
       this.services.keyValueStore.removeItem(USER_ID_KEY),
       account.storage.erase(),
     ]);
+  }
+
+  /** Erases what an expired session left, unsent edits included, at the user's request. */
+  async eraseExpiredAccount(): Promise<void> {
+    const userId = await this.services.keyValueStore.getItem(USER_ID_KEY);
+    if (!userId || this.state.status !== 'signedOut') return;
+    await eraseAccountStorage(this.services, userId);
+    await this.services.keyValueStore.removeItem(USER_ID_KEY);
+    this.setState({ status: 'signedOut', hasExpired: false });
   }
 
   /**

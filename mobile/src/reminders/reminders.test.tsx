@@ -5,7 +5,7 @@ import { createFakeServices } from '@test/fakeServices';
 import { createPlan, createStep, createTask } from '@test/fixtures/plans';
 import { press } from '@test/interactions';
 import { renderOpenDraft } from '@test/openDraft';
-import { getDate, renderHome } from '@test/planScreens';
+import { getDate, renderHome, returnToForeground } from '@test/planScreens';
 import { renderApp, renderSignedInApp, restartApp } from '@test/renderApp';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -149,6 +149,15 @@ test('a pending account deletion cancels every reminder', async () => {
   await press('button', 'Delete forever');
 
   await screen.findByText('Deletion pending');
+  await waitForTimes(services, []);
+});
+
+test('a revoked token cancels every reminder', async () => {
+  const services = await renderWithReminders();
+  services.server.handle('GET /plans', () => createErrorResponse(401, 'authentication_failed'));
+
+  await returnToForeground();
+
   await waitForTimes(services, []);
 });
 

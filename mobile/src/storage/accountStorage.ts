@@ -39,7 +39,10 @@ async function listKeys(store: KeyValueStore, prefix: string): Promise<string[]>
   return (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-async function eraseAccount(services: StorageServices, userId: string) {
+export async function eraseAccountStorage(
+  services: StorageServices,
+  userId: string,
+): Promise<void> {
   const eraseValues = async (store: KeyValueStore) =>
     Promise.all((await listKeys(store, getPrefix(userId))).map((key) => store.removeItem(key)));
   await Promise.all([
@@ -56,7 +59,7 @@ export async function openAccountStorage(
 ): Promise<AccountStorage | null> {
   const encodedKey = await services.secureStore.getItem(getKeyName(userId)).catch(() => null);
   if (encodedKey) return buildStorage(services, userId, encodedKey);
-  await eraseAccount(services, userId);
+  await eraseAccountStorage(services, userId);
   return null;
 }
 
@@ -118,7 +121,7 @@ async function buildStorage(
     async erase() {
       isErased = true;
       await Promise.all(lastOperations.values());
-      await eraseAccount(services, userId);
+      await eraseAccountStorage(services, userId);
     },
   };
 }

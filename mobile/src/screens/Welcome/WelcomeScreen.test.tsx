@@ -1,4 +1,4 @@
-import { press } from '@test/interactions';
+import { installBackButton, press } from '@test/interactions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, FakeResponse } from '@test/fakes/server';
@@ -71,24 +71,60 @@ describe('sign-up and sign-in', () => {
 
     expect(await findRoleSelect()).toBeOnTheScreen();
   });
+});
 
-  test('an expired session opens on sign-in with a notice', async () => {
-    services.server.handle('GET /profile', () => createErrorResponse(401, 'authentication_failed'));
+describe('an expired session', () => {
+  const getStoredKeys = () =>
+    [services.keyValueStore, services.fileStore, services.secureStore].flatMap(({ items }) => [
+      ...items.keys(),
+    ]);
 
+  beforeEach(() =>
+    services.server.handle('GET /profile', () => createErrorResponse(401, 'authentication_failed')),
+  );
+
+  test('opens on sign-in with a notice', async () => {
     await renderSignedInApp(services);
 
     expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Sign in' })).toBeSelected();
   });
+
+  test("offers to erase the account's key and data without signing in", async () => {
+    await renderSignedInApp(services);
+    await press('button', 'Remove my data from this phone');
+
+    await press('button', 'Remove');
+
+    expect(await screen.findByText('Your data is removed from this phone.')).toBeOnTheScreen();
+    expect(screen.queryByText('You were signed out')).toBeNull();
+    expect(getStoredKeys()).toEqual([]);
+  });
+
+  test('reports a failure to erase, and keeps the offer', async () => {
+    await renderSignedInApp(services);
+    await press('button', 'Remove my data from this phone');
+    services.secureStore.removeItem = () => Promise.reject(new Error('keychain unavailable'));
+
+    await press('button', 'Remove');
+
+    expect(await screen.findByText(/^We couldn't remove/)).toBeOnTheScreen();
+    expect(screen.getByText('You were signed out')).toBeOnTheScreen();
+  });
 });
 
 describe('password reset', () => {
-  async function submitCode(code: string) {
+  async function requestCode() {
     await renderApp(services);
     await press('tab', 'Sign in');
     await fillField('Email', EMAIL);
     await press('button', 'Forgot your password?');
     await press('button', 'Send code');
+    await screen.findByLabelText('Code');
+  }
+
+  async function submitCode(code: string) {
+    await requestCode();
     await fillField('Code', code);
     await fillField('New password', PASSWORD);
     await press('button', 'Save and sign in');
@@ -101,6 +137,15 @@ describe('password reset', () => {
     expect(getBodies('POST /auth/reset-confirm')).toEqual([
       { email: EMAIL, code: '12345678', password: PASSWORD },
     ]);
+  });
+
+  test("Android's back button returns from the code to the email", async () => {
+    const pressBackButton = installBackButton();
+    await requestCode();
+
+    await pressBackButton();
+
+    expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
   });
 
   test('a wrong code is reported at its field', async () => {

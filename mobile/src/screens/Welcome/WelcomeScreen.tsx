@@ -12,6 +12,7 @@ import { useFontScale } from '@/hooks/useFontScale';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { CredentialsForm } from './CredentialsForm';
+import { EraseDataButton } from './EraseDataButton';
 import { useStyles } from './styles';
 import { WelcomeHero } from './WelcomeHero';
 
@@ -49,6 +50,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
         initialMode={hasExpired ? 'signIn' : 'signUp'}
         onForgotPassword={(email) => navigation.navigate('ResetPassword', { email })}
       />
+      {hasExpired && <EraseDataButton />}
     </Screen>
   );
 }
