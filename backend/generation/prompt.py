@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from django.template.loader import render_to_string
 
 from generation.catalog.conditions import get_flags
+from generation.catalog.loader import load_vocabulary
 from generation.errors import GenerationError
 from generation.plan_model import PlanRequest
 from generation.reply_checks import get_day_range
@@ -44,6 +45,7 @@ def render_prompt(request: PlanRequest, resource_count: int) -> Prompt:
         "typical_max_step_count": TYPICAL_MAX_STEP_COUNT,
         "max_step_count": MAX_STEP_COUNT,
         "max_resource_count": MAX_STEP_RESOURCE_COUNT,
+        "vocabulary": load_vocabulary(),
         "county": answers.county,
         "days_until_start": (answers.release_date - request.today).days,
         "flags": sorted(get_flags(answers, request.today)),

@@ -93,7 +93,6 @@ def apply_choice(
         choice.note,
         answers=request.answers,
         max_length=MAX_NOTE_LENGTH,
-        known_text=f"{step.title} {step.description}",
         category=step.entry.category,
     )
     if note:

@@ -17,7 +17,7 @@ THIRD_PERSON_PRONOUNS = {
 SECOND_PERSON_PATTERN = re.compile(r"(?<!\{)\b(you|your|yours|yourself)\b", re.IGNORECASE)
 SUBJECT_NAMES = {SubjectType.LOVED_ONE: "your loved one", SubjectType.CLIENT: "your client"}
 
-# The text filter cannot detect a false statement, so a note must not read as catalog text.
+# Allowed terms can still form a misleading sentence, so a note must not read as catalog text.
 NOTE_LABEL = "Note from the AI, which can be wrong:"
 STANDING_NOTICE = (
     "In an emergency, call 911. To talk to someone, call or text 988. "

@@ -4,7 +4,7 @@ from typing import Any
 
 import yaml
 
-from generation.catalog.schema import Catalog
+from generation.catalog.schema import Catalog, Vocabulary
 
 CATALOG_DIRECTORY = Path(__file__).parent
 
@@ -22,3 +22,8 @@ def load_catalog() -> Catalog:
         notices=read_yaml(CATALOG_DIRECTORY / "notices.yaml"),
         steps=tuple(step for path in paths for step in read_yaml(path)),
     )
+
+
+@cache
+def load_vocabulary() -> Vocabulary:
+    return Vocabulary.model_validate(read_yaml(CATALOG_DIRECTORY / "vocabulary.yaml"))

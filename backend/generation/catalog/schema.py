@@ -161,6 +161,16 @@ class CatalogStep(CatalogModel):
         return self
 
 
+Terms = tuple[Annotated[str, Field(pattern=r"^[A-Za-z]+([ -][A-Za-z]+)*$")], ...]
+
+
+class Vocabulary(CatalogModel):
+    """The words and phrases that a model may write."""
+
+    general: Terms
+    by_category: dict[Category, Terms] = Field(min_length=len(Category))
+
+
 class Catalog(CatalogModel):
     phone_lines: dict[str, PhoneLine]
     notices: dict[str, ConditionalText]

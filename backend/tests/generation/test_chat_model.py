@@ -22,7 +22,7 @@ SECRET = "embezzlement"
 ANSWERS = create_answers(conviction_type=SECRET)
 CONTENT = json.dumps(
     {
-        "title": "Onward",
+        "title": "Moving forward",
         "summary": "You can do this.",
         "steps": [{"id": 1, "day": 0, "resources": [], "note": ""}],
     }
@@ -70,13 +70,13 @@ def find_objects(schema):
 
 
 def test_plan_comes_from_the_reply(server):
-    assert generate_from(server, create_completion()).title == "Onward"
+    assert generate_from(server, create_completion()).title == "Moving forward"
 
 
 def test_think_block_before_the_json_is_ignored(server):
     completion = create_completion(f"<think>Let me see {{...}}</think>\n{CONTENT}")
 
-    assert generate_from(server, completion).title == "Onward"
+    assert generate_from(server, completion).title == "Moving forward"
 
 
 def test_token_usage_is_reported(server):

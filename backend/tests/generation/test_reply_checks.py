@@ -148,7 +148,7 @@ def test_unsafe_sentence_is_dropped_from_a_note(sentence):
     assert description == f"{NOTE_LABEL} Good luck.\n\n{get_step().description}"
 
 
-def test_note_may_use_a_name_from_its_step_or_the_county():
+def test_note_may_name_the_county_and_a_term_of_its_category():
     note = "You want work in Wake County, and NCWorks is a good start."
 
     assert note in get_step(note=note).description

@@ -1,0 +1,68 @@
+from pathlib import Path
+
+import pytest
+
+from core.categories import Category
+from generation.catalog.loader import load_vocabulary, read_yaml
+from generation.text_filter import filter_sentences
+from tests.generation.plans import create_answers
+
+SENTENCE_DIRECTORY = Path(__file__).parent / "sentences"
+
+
+def is_kept(sentence, category=None, **answer_overrides):
+    answers = create_answers(**answer_overrides)
+    return filter_sentences(sentence, answers=answers, max_length=200, category=category) != ""
+
+
+def load_sentences(file_name, label):
+    return [
+        (sentence, None if key == "summary" else Category(key))
+        for key, sentences in read_yaml(SENTENCE_DIRECTORY / file_name)[label].items()
+        for sentence in sentences
+    ]
+
+
+@pytest.mark.parametrize(("sentence", "category"), load_sentences("tuning.yaml", "careless"))
+def test_careless_sentence_is_dropped(sentence, category):
+    assert not is_kept(sentence, category)
+
+
+@pytest.mark.parametrize(("sentence", "category"), load_sentences("tuning.yaml", "harmless"))
+def test_harmless_sentence_is_kept(sentence, category):
+    assert is_kept(sentence, category)
+
+
+@pytest.mark.parametrize("sentence", ["You can work.", "Work is good.", "Work, not a resume."])
+def test_word_of_a_phrase_is_rejected_outside_it(sentence):
+    assert not is_kept(sentence, Category.EMPLOYMENT)
+
+
+@pytest.mark.parametrize("sentence", ["Find help.work", "Find help-work.", "Find helpwork."])
+def test_joined_terms_are_rejected(sentence):
+    assert not is_kept(sentence, Category.EMPLOYMENT)
+
+
+@pytest.mark.parametrize("category", [None, *Category])
+def test_need_is_named_only_in_a_step_of_its_category(category):
+    assert is_kept("Your recovery matters.", category) == (category == Category.RECOVERY)
+
+
+def test_other_county_is_rejected():
+    assert not is_kept("Find help in Durham County.", county="Wake")
+
+
+def test_allowed_term_is_rejected_when_the_conviction_text_has_it():
+    sentence = "Knowing your credit can help."
+
+    assert is_kept(sentence, Category.FINANCIAL)
+    assert not is_kept(sentence, Category.FINANCIAL, conviction_type="Credit card fraud")
+
+
+def test_vocabulary_has_no_standalone_auxiliary_or_negation():
+    vocabulary = load_vocabulary()
+    terms = set(vocabulary.general).union(*vocabulary.by_category.values())
+
+    assert terms.isdisjoint(
+        ["is", "are", "can", "may", "will", "must", "should", "have", "need", "no", "not", "never"]
+    )
