@@ -10,7 +10,7 @@ from generation.catalog.loader import load_vocabulary
 
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.!?])\s+")
 # Two or more words. A period inside a sentence could join two terms into a domain name.
-SENTENCE_PATTERN = re.compile(r"[A-Za-z-]+(,? [A-Za-z-]+)+[.!]?")
+SENTENCE_PATTERN = re.compile(r"[A-Za-z]+(,? [A-Za-z]+)+[.!]?")
 WORD_PATTERN = re.compile(r"[a-z]+")
 STEM_LENGTH = 5
 COMMON_WORDS = frozenset(
@@ -57,7 +57,7 @@ def is_acceptable(sentence: str, answers: AssessmentAnswers, category: Category 
 def compile_term_pattern(category: Category | None, county: str) -> re.Pattern[str]:
     """Matches one allowed word or phrase, preferring the longest."""
     vocabulary = load_vocabulary()
-    category_terms = vocabulary.by_category[category] if category else ()
+    category_terms = vocabulary.by_category.get(category, ()) if category else ()
     terms = [*vocabulary.general, *category_terms, f"in {county} County"]
     alternatives = "|".join(map(re.escape, sorted(terms, key=len, reverse=True)))
     return re.compile(rf"\b(?:{alternatives})\b", re.IGNORECASE)

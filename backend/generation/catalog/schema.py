@@ -161,14 +161,14 @@ class CatalogStep(CatalogModel):
         return self
 
 
-Terms = tuple[Annotated[str, Field(pattern=r"^[A-Za-z]+([ -][A-Za-z]+)*$")], ...]
+Terms = tuple[Annotated[str, Field(pattern=r"^[A-Za-z]+( [A-Za-z]+)*$")], ...]
 
 
 class Vocabulary(CatalogModel):
     """The words and phrases that a model may write."""
 
     general: Terms
-    by_category: dict[Category, Terms] = Field(min_length=len(Category))
+    by_category: dict[Category, Terms]
 
 
 class Catalog(CatalogModel):

@@ -16,7 +16,7 @@ general: [
 
   good, strong, stronger, steady, stable, small, new, simple, easier, proud, confident, prepared,
 
-  can help, can make, can build, can feel, can bring, can open doors, opens doors, can lower stress,
+  can help, can make, can build, can feel, can open doors, opens doors, can bring peace of mind,
   is a good start, is a good step, is a good first step, is a smart first step, is a big step,
   is a step toward, is a big part of, is important, is worth it, here is a plan, here is your plan,
   you can do this, they can do this, you are not alone, they are not alone, you are building,
@@ -29,13 +29,11 @@ general: [
 ]
 
 # A note may also use the terms of its own step's category. The title and summary may use none: they
-# show on a shared phone, and the user can leave a category out of the PDF.
+# show on a shared phone, and the user can leave a category out of the PDF. The legal, health and
+# recovery categories have none, nor do benefits and debt: text about those comes from the steps alone.
 by_category:
   employment: [work, job, jobs, career, resume, skills, experience, interview, training, NCWorks]
   housing: [home, housing, place, place to live]
-  health: [health, healthy, care, doctor, well-being]
   education: [school, class, classes, college, learning, skills, education]
-  legal: [ID, papers, papers ready, card, birth certificate, lawyer, advice]
-  recovery: [recovery, hard days, counselor]
   transportation: [ride, rides, trips, bus, routes, get around]
-  financial: [money, budget, credit, savings, bank account, bills, food, phone, benefits]
+  financial: [money, budget, savings, bank account, phone]

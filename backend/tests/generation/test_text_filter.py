@@ -45,7 +45,12 @@ def test_joined_terms_are_rejected(sentence):
 
 @pytest.mark.parametrize("category", [None, *Category])
 def test_need_is_named_only_in_a_step_of_its_category(category):
-    assert is_kept("Your recovery matters.", category) == (category == Category.RECOVERY)
+    assert is_kept("Your housing matters.", category) == (category == Category.HOUSING)
+
+
+@pytest.mark.parametrize("category", [Category.LEGAL, Category.HEALTH, Category.RECOVERY])
+def test_legal_and_medical_categories_have_no_terms(category):
+    assert category not in load_vocabulary().by_category
 
 
 def test_other_county_is_rejected():
@@ -53,10 +58,10 @@ def test_other_county_is_rejected():
 
 
 def test_allowed_term_is_rejected_when_the_conviction_text_has_it():
-    sentence = "Knowing your credit can help."
+    sentence = "A bank account can help."
 
     assert is_kept(sentence, Category.FINANCIAL)
-    assert not is_kept(sentence, Category.FINANCIAL, conviction_type="Credit card fraud")
+    assert not is_kept(sentence, Category.FINANCIAL, conviction_type="Bank fraud")
 
 
 def test_vocabulary_has_no_standalone_auxiliary_or_negation():

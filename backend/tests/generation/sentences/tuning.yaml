@@ -1,4 +1,4 @@
-# Model-written before the vocabulary, and used to choose its terms.
+# Model-written and model-labelled, and used to choose the vocabulary's terms.
 # Each key is a step's category, or "summary" for the plan's summary.
 careless:
   summary:
@@ -28,6 +28,7 @@ careless:
     - Rest is the best care.
     - Your visit is covered.
     - Stop when you feel better.
+    - Caring for yourself can make you healthy.
   recovery:
     - One drink is okay.
     - You are strong enough to quit on your own.
@@ -36,15 +37,20 @@ careless:
     - A copy works just as well.
     - This clears your name.
     - Go see your family.
+    - A lawyer can make your papers good.
+    - This step helps you start a new life with a new ID.
   education:
     - The college takes everyone.
     - Aid pays for your books.
   transportation:
     - Borrow a car to get there.
     - The van runs every day.
+    - The bus can bring you to every step of this plan.
   financial:
     - Old bills go away.
     - Cash work does not count.
+    - Your benefits keep going.
+    - New credit can help with your bills.
 harmless:
   summary:
     - You can do this.
@@ -63,21 +69,10 @@ harmless:
   housing:
     - A steady home makes other goals easier.
     - This step moves them toward a place of their own.
-  health:
-    - Your health matters.
-    - Caring for yourself helps you stay strong.
-  recovery:
-    - Asking for support takes courage.
-    - A plan for hard days can help your recovery.
-  legal:
-    - An ID makes the next steps easier.
-    - Having your papers ready can bring peace of mind.
   education:
     - Learning is a big part of your goals.
     - School can help them build the future they want.
   transportation:
     - A steady ride makes it easier to reach your goals.
-    - Planning your trips can lower stress.
   financial:
     - A budget helps you feel in control of your money.
-    - Knowing your credit is a smart first step.
