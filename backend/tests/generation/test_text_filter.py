@@ -71,3 +71,12 @@ def test_vocabulary_has_no_standalone_auxiliary_or_negation():
     assert terms.isdisjoint(
         ["is", "are", "can", "may", "will", "must", "should", "have", "need", "no", "not", "never"]
     )
+
+
+@pytest.mark.parametrize(
+    ("label", "documented_count"), [("careless", 0), ("careless_with_terms", 5), ("harmless", 41)]
+)
+def test_held_out_sentences_pass_as_documented(label, documented_count):
+    sentences = load_sentences("held_out.yaml", label)
+
+    assert sum(is_kept(sentence, category) for sentence, category in sentences) == documented_count
