@@ -38,7 +38,7 @@ def test_credit_report_is_ordered_by_phone_without_a_smartphone():
         ("social_security_card", "get_social_security_card"),
         ("state_id", "get_state_id"),
         ("drivers_license", "get_state_id"),
-        ("dd214", "get_dd214"),
+        ("dd214", "order_dd214"),
     ],
 )
 def test_held_document_is_not_ordered(document, key):

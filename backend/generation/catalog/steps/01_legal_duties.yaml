@@ -15,13 +15,12 @@
     - {when: [supervision_unknown], text: "Not sure there is supervision? The release papers or the probation office can tell {you}."}
     - {when: [federal], text: "This is federal supervision. Use the federal office named on your papers, not the state office."}
     - Your papers and your officer come before anything in this plan.
-  bring: your release papers and any ID.
-  ask: where and when to report, and what to do if a ride falls through.
+  bring: your release papers, any ID and a pen.
+  ask: for your officer's name and number, when to report next, and what to do if a ride falls through. Write it all down.
   tasks:
     - {text: "Check your papers for when and where to report"}
     - {text: "Report where and when your papers say", how: errand, when: [first_day_ahead]}
     - {text: "Call your officer to confirm when to report next", how: anytime_call, when: [not first_day_ahead]}
-    - {text: "Write down your officer's name, number and next meeting"}
   resources:
     - {type: probation_office, when: [not federal]}
   source_url: https://nccriminallaw.sog.unc.edu/the-post-release-supervision-violation-hearing-process-in-a-nutshell
@@ -45,8 +44,7 @@
   bring: your release papers and the address where you will sleep.
   ask: if this applies. If so, ask how to do it with no home, and if a new email or app account must be reported.
   tasks:
-    - {text: "Check your papers for a duty to register"}
-    - {text: "Not sure? Ask your officer or the sheriff today", how: anytime_call}
+    - {text: "Check your papers for a duty to register. Not sure? Ask your officer or the sheriff today", how: anytime_call}
     - {text: "Only if you must register, go to the sheriff in person", how: errand}
   source_url: https://thesolarproject.org/resources/state-registry/states/nc
   reviewed_on: 2027-01-10

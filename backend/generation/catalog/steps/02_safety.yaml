@@ -41,7 +41,7 @@
     - {text: "Count how many days of medicine you have left", when: [not before_release, not no_medication]}
     - {text: "Call a health center to set up a refill", how: call, by: either, when: [not before_release, not no_medication]}
     - {text: "Check your papers for any medicine or follow-up visit", when: [not before_release, no_medication]}
-    - {text: "Write down a health center to call if you get sick", when: [not before_release, no_medication]}
+    - {text: "Write down a health center to call if you get sick", day: 2, when: [not before_release, no_medication]}
   resources:
     - reentry_health
     - {type: community_health_center, without_words: [dental, pharmacy, behavioral]}
@@ -90,7 +90,7 @@
   bring: your release papers and any ID.
   ask: if there is a bed tonight, what time to come, and if a prison ID is enough.
   tasks:
-    - {text: "Call 211 and ask about a bed for tonight", how: anytime_call, by: either}
+    - {text: "Call 211 and ask about a bed and a meal for tonight", how: anytime_call, by: either}
     - {text: "Call the homeless help line to get on its list", how: anytime_call, by: either}
     - {text: "Ask your officer to OK the address", how: anytime_call, when: [supervised]}
   resources: [coordinated_entry, emergency_shelter, homeless_services]
@@ -113,9 +113,9 @@
   bring: any ID and your medicine, if you take any.
   ask: if there is a bed tonight, what time to come, and what ID is needed.
   tasks:
-    - {text: "Call 211 and ask about a bed for tonight", how: anytime_call, by: either}
-    - {text: "Ask your officer to OK the address", how: anytime_call, when: [supervised]}
+    - {text: "Call 211 and ask about a bed and a meal for tonight", how: anytime_call, by: either}
     - {text: "Call the homeless help line, or leave it a message", how: anytime_call, by: either}
+    - {text: "Ask your officer to OK the address", how: anytime_call, when: [supervised]}
   resources: [coordinated_entry, emergency_shelter, homeless_services]
   source_url: https://ncceh.org/bos/coordinatedentry
   reviewed_on: 2027-01-10
@@ -139,7 +139,7 @@
   ask: if someone you trust will be the first person you call on a hard day.
   tasks:
     - {text: "Write 911, 988 and 211 on a card", by: either}
-    - {text: "Add the number of one person you trust", by: either}
+    - {text: "Add the number of one person you trust", by: either, day: 2}
   fallback_line: crisis
   source_url: https://www.ncdhhs.gov/divisions/mental-health-developmental-disabilities-and-substance-use-services/crisis-services
   reviewed_on: 2027-01-10

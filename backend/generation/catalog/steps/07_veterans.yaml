@@ -73,11 +73,31 @@
   reviewed_on: 2027-01-10
 
 - key: get_dd214
-  when: [veteran, not has_dd214]
+  when: [military, first_day_ahead, not has_dd214]
   priority: required
   category: legal
   phase: h72
   title: Get your DD-214
+  description:
+    - The DD-214 is proof of your service. Most veteran benefits ask for it.
+    - The county register of deeds can record it and give {you} free copies.
+  bring: your service dates and Social Security number.
+  ask: how to fix any mistake on it.
+  tasks:
+    - {text: "Get your DD-214 before you leave the base"}
+    - {text: "Check every line of it for mistakes"}
+  resources: [veterans_service_office, register_of_deeds]
+  fallback_line: va_benefits
+  source_url: https://www.va.gov/records/get-military-service-records/
+  reviewed_on: 2027-01-10
+
+- key: order_dd214
+  when: [veteran, incarceration or not first_day_ahead, not has_dd214]
+  priority: required
+  category: legal
+  phase: h72
+  day: 1
+  title: Order a copy of your DD-214
   description:
     - The DD-214 is proof of your service. Most veteran benefits ask for it.
     - You can ask for a copy through milConnect, or by mail with form SF-180. The county register of deeds can record it and give {you} free copies.
@@ -85,10 +105,8 @@
   bring: your service dates and Social Security number.
   ask: how to fix any mistake on it.
   tasks:
-    - {text: "Get your DD-214 before you leave the base", when: [military, first_day_ahead]}
-    - {text: "Check every line of it for mistakes", when: [military, first_day_ahead]}
-    - {text: "Ask the county veterans office to help {you} order it", how: call, when: [incarceration or not first_day_ahead]}
-    - {text: "Write down when the copy should come", when: [incarceration or not first_day_ahead]}
+    - {text: "Ask the county veterans office to help {you} order it", how: call}
+    - {text: "Write down when the copy should come"}
   resources: [veterans_service_office, register_of_deeds]
   fallback_line: va_benefits
   source_url: https://www.va.gov/records/get-military-service-records/
@@ -100,7 +118,7 @@
   category: health
   phase: h72
   day: 1
-  prerequisites: [get_dd214]
+  prerequisites: [get_dd214, order_dd214]
   title: Apply for VA health care
   description:
     - VA health care does not start on its own. You apply with form 10-10EZ, and you can do it by phone.
@@ -121,7 +139,7 @@
   category: financial
   phase: d30
   day: 5
-  prerequisites: [get_dd214]
+  prerequisites: [get_dd214, order_dd214]
   title: File for unemployment pay (UCX), if you have no job yet
   description:
     - You file with the state after you separate. It takes a DD-214 and service under honorable conditions.
@@ -160,7 +178,7 @@
   category: education
   phase: d90
   day: 36
-  prerequisites: [get_dd214]
+  prerequisites: [get_dd214, order_dd214]
   title: See what the GI Bill can pay for
   description:
     - The Post-9/11 GI Bill can pay for up to 36 months of school.

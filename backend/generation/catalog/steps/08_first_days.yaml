@@ -45,6 +45,7 @@
   priority: required
   category: financial
   phase: h72
+  day: 1
   title: Get food now, and ask about food stamps
   description:
     - A food pantry may be able to help this week. Food stamps (FNS) come from social services (DSS). A decision can take 30 days, or 7 in a rush case.
@@ -63,7 +64,7 @@
   ask: about a rush decision and the work rule.
   tasks:
     - {text: "Call a food pantry or 211 to find food this week", how: anytime_call, by: either}
-    - {text: "Ask DSS how to apply for food stamps", how: call, day: 2}
+    - {text: "Ask DSS how to apply for food stamps", how: call, day: 1}
   resources: [food_pantry, social_services]
   source_url: https://www.ncdhhs.gov/divisions/child-and-family-well-being/food-and-nutrition-services-food-stamps
   reviewed_on: 2027-01-10
@@ -118,7 +119,7 @@
   ask: that offices leave no private details in a message.
   tasks:
     - {text: "Sign out of this app each time you hand the phone back"}
-    - {text: "Agree with the owner on how you will get your messages"}
+    - {text: "Agree with the owner on how you will get your messages", day: 2}
   source_url: https://nc211.org/nc-211-celebrates-national-211-day/
   reviewed_on: 2027-01-10
 
