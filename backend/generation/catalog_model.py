@@ -5,6 +5,8 @@ from plans.models import Planner
 
 # Low-priority steps only round out a short plan.
 LOW_PRIORITY_MAX_STEP_COUNT = TYPICAL_MAX_STEP_COUNT - 5
+TYPICAL_MAX_NEED_COUNT = 3
+STEP_COUNT_PER_EXTRA_NEED = 2
 
 
 class CatalogPlanModel:
@@ -17,6 +19,7 @@ class CatalogPlanModel:
         selection.cover_needs_and_phases(request.answers.needs, preferred_steps=())
         for priority, max_count in (
             (Priority.HIGH, MAX_STEP_COUNT),
+            (Priority.MEDIUM, get_medium_priority_max_count(len(request.answers.needs))),
             (Priority.LOW, LOW_PRIORITY_MAX_STEP_COUNT),
         ):
             steps = [step for step in request.candidates if step.entry.priority == priority]
@@ -28,3 +31,9 @@ class CatalogPlanModel:
         ]
         # An empty title, summary or resource list selects the server's default.
         return PlanProposal(reply=PlanReply(title="", summary="", steps=choices))
+
+
+def get_medium_priority_max_count(need_count: int) -> int:
+    extra_need_count = max(need_count - TYPICAL_MAX_NEED_COUNT, 0)
+    max_count = TYPICAL_MAX_STEP_COUNT + STEP_COUNT_PER_EXTRA_NEED * extra_need_count
+    return min(max_count, MAX_STEP_COUNT)

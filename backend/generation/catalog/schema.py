@@ -26,6 +26,8 @@ Conditions = tuple[Annotated[str, AfterValidator(validate_clause)], ...]
 class Priority(StrEnum):
     REQUIRED = "required"
     HIGH = "high"
+    # Left out where it would make the plan longer than is typical for its number of needs.
+    MEDIUM = "medium"
     LOW = "low"
     # Used only to reach the minimum step count or to fill an empty phase.
     FILLER = "filler"

@@ -29,7 +29,7 @@ EXPECTED_KEYS = {
     "confirm_pickup",
     "P05": "review_lasting_rules ask_record_relief check_credit_report check_job_license",
     "P06": f"{SAFETY_KEYS} {SUPERVISION_KEYS} call_homeless_veteran_line notify_va_of_release "
-    "contact_va_reentry_specialist ask_discharge_review apply_medicaid find_shelter_now",
+    "contact_va_reentry_specialist meet_service_officer apply_medicaid find_shelter_now",
     "P07": f"{SAFETY_KEYS} check_license_status book_transit_ride start_free_classes "
     "protect_shared_phone",
     "P08": f"{SAFETY_KEYS} {SUPERVISION_KEYS} confirm_release_date make_budget",
@@ -65,7 +65,7 @@ EXPECTED_TEXTS = [
     ("P06", "call_homeless_veteran_line", "SSVF"),
     ("P06", "call_homeless_veteran_line", "Ask your officer to OK any address"),
     ("P06", "contact_va_reentry_specialist", "HCRV or VJO"),
-    ("P06", "ask_discharge_review", "If your discharge was honorable, check off this step"),
+    ("P06", "meet_service_officer", "If your discharge was not honorable, you can ask"),
     ("P06", "ask_fns_eligibility", "80 work hours"),
     ("P07", "start_free_classes", "GED classes at the community college are free"),
     ("P07", "protect_shared_phone", "Sign out"),
@@ -183,6 +183,34 @@ def test_release_day_has_no_routine_office_task_except_treatment(name):
     }
 
     assert keys <= {"start_treatment", "get_dd214"}
+
+
+@pytest.mark.parametrize("name", sorted(set(PERSONAS) - {"P02"}))
+def test_plan_other_than_the_hardest_has_at_most_25_steps(name):
+    assert len(get_persona_steps(name)) <= 25
+
+
+def test_p06_first_day_holds_only_safety_and_legal_tasks():
+    steps = get_persona_steps("P06").values()
+
+    kinds = [step.kind for step in steps for task in step.tasks if task.due_date == TODAY]
+
+    assert set(kinds) == {"safety", "legal"}
+    assert len(kinds) <= 14
+
+
+@pytest.mark.parametrize(
+    "key",
+    [
+        "confirm_reporting_instructions",
+        "check_registration_duty",
+        "review_firearm_rule",
+        "get_naloxone",
+        "find_shelter_now",
+    ],
+)
+def test_p06_urgent_step_ends_on_the_first_day(key):
+    assert get_persona_steps("P06")[key].due_date == TODAY
 
 
 def test_p01_applies_for_medicaid_in_the_first_72_hours():

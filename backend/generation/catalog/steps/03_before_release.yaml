@@ -112,7 +112,7 @@
 
 - key: ask_disability_filing
   when: [incarceration, months_ahead, needs_health]
-  priority: high
+  priority: medium
   category: financial
   phase: h72
   days_before_release: 110
@@ -131,7 +131,7 @@
 
 - key: join_classes_inside
   when: [incarceration, months_ahead, needs_education or needs_employment]
-  priority: high
+  priority: medium
   category: education
   phase: h72
   days_from_today: 10

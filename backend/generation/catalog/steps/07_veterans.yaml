@@ -162,11 +162,15 @@
   description:
     - An accredited service officer can check all your benefits in one visit. Help with a first claim is free.
     - Some benefits have time limits, so it pays to go soon.
+    - >-
+      If your discharge was not honorable, you can ask for an upgrade. Use form DD-293 within 15
+      years, or DD-149 after that. VA can also do its own review for benefits.
   bring: your DD-214, health records and any VA letters.
   ask: about the one-year window to backdate a claim, and any rules for Guard, Reserve or retired members.
   tasks:
     - {text: "Call the county veterans office for a time to meet", how: call, by: either}
     - {text: "Meet with the service officer", how: visit, to: the veterans office, day: 7}
+    - {text: "If your discharge was not honorable, ask about a review", day: 7}
   resources: [veterans_service_office]
   fallback_line: va_benefits
   source_url: https://www.va.gov/disability/get-help-filing-claim/
@@ -214,26 +218,4 @@
     - veterans_service_office
   fallback_line: va_benefits
   source_url: https://www.va.gov/careers-employment/vocational-rehabilitation/eligibility/
-  reviewed_on: 2027-01-10
-
-- key: ask_discharge_review
-  when: [veteran, incarceration or needs_legal]
-  priority: high
-  category: legal
-  phase: m6
-  day: 115
-  title: Ask about a discharge review, if you need one
-  description:
-    - If your discharge was honorable, check off this step.
-    - If not, you can ask for an upgrade. Use form DD-293 within 15 years, or DD-149 after that. VA can also do its own review for benefits.
-  bring: your DD-214 and any service or health records.
-  ask: if an upgrade or a VA review fits your case.
-  tasks:
-    - {text: "Find the type of discharge on your DD-214"}
-    - {text: "Ask a service officer or veterans law clinic about a review", how: call, day: 2}
-  resources:
-    - {type: legal_aid, with_words: [veteran]}
-    - veterans_service_office
-  fallback_line: va_benefits
-  source_url: https://parade.rest/resources/discharge-upgrades-when-the-process-can-actually-help/
   reviewed_on: 2027-01-10

@@ -39,7 +39,7 @@
 
 - key: apply_student_aid
   when: [needs_education]
-  priority: high
+  priority: medium
   category: education
   phase: d90
   day: 57

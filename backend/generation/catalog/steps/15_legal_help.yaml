@@ -21,12 +21,11 @@
   reviewed_on: 2027-01-10
 
 - key: get_court_record
-  when: [incarceration, needs_legal]
+  when: [incarceration, needs_legal, long_ago]
   priority: high
   category: legal
-  phase: d90
-  day: 38
-  day_if_long_ago: 1
+  phase: h72
+  day: 1
   title: Get a copy of your record
   description:
     - It helps to see what employers and landlords see. A lawyer will need it too.
@@ -59,13 +58,16 @@
       A Certificate of Relief does not clear anything. It is for some lower-level records, and the
       wait is 12 months after the sentence and all supervision end. Ask what it could do for {you}.
     - Anyone who is not a U.S. citizen should tell the lawyer, and ask how filing could affect immigration.
+    - {when: [not long_ago], text: "If there may be an order for your arrest, ask a lawyer before you go to the courthouse."}
   bring: your record, and the date your sentence ends or ended.
   ask: about both kinds of help, any fees, and if it is better to wait.
   tasks:
-    - {text: "Call a legal aid group and ask for a record review", how: call}
-    - {text: "Write down what the lawyer says to do, and when", day: 14}
+    - {text: "Call the clerk of court to ask for a copy of your record", how: call, when: [not long_ago]}
+    - {text: "Call a legal aid group and ask for a record review", how: call, day: 7}
+    - {text: "Write down what the lawyer says to do, and when", day: 21}
   resources:
     - {type: legal_aid, with_words: [expunction, record clearing, low income]}
+    - {type: clerk_of_court, when: [not long_ago]}
     - {type: legal_information, with_words: [expunction]}
   fallback_line: legal_aid
   source_url: https://pisgahlegal.org/free-legal-assistance/expunctions

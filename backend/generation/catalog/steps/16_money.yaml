@@ -22,7 +22,7 @@
 
 - key: open_bank_account
   when: [needs_financial, incarceration, low_budget or not long_ago]
-  priority: high
+  priority: medium
   category: financial
   phase: d30
   day: 19
@@ -42,7 +42,7 @@
 
 - key: check_credit_report
   when: [needs_financial]
-  priority: high
+  priority: medium
   category: financial
   phase: d90
   day: 41
