@@ -15,4 +15,7 @@ module.exports = {
   passWithNoTests: false,
   // With a cold cache, the first whole-app test of a worker also transforms React Native.
   testTimeout: 180_000,
+  // Each whole-app test file leaves about 100 MB behind. A larger heap collects and exits slowly.
+  workerIdleMemoryLimit: '800MB',
+  workerGracefulExitTimeout: 5000,
 };
