@@ -58,3 +58,9 @@ def test_export_is_throttled(client):
     status_codes = [client.get("/account/export").status_code for _ in range(11)]
 
     assert status_codes == [200] * 10 + [429]
+
+
+def test_export_is_gzipped(client):
+    response = client.get("/account/export", headers={"Accept-Encoding": "gzip"})
+
+    assert response["Content-Encoding"] == "gzip"
