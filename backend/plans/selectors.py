@@ -10,8 +10,8 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Count, Q, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Case, OuterRef, QuerySet, When
 from django.http import Http404
 from django.utils import timezone
 
@@ -57,13 +57,11 @@ STEP_COLUMNS = (
 
 # Built once, because constructing a queryset costs more than running it. Never evaluate them
 # directly: `filter` returns a copy.
-_LIST_ITEM_ROWS = (
-    Plan.objects.annotate(
-        step_count=Count("steps"),
-        open_step_due_dates=ArrayAgg("steps__due_date", filter=Q(steps__done=False)),
-    )
-    .order_by("-created_at", "id")
-    .values(*LIST_ITEM_COLUMNS, "step_count", "open_step_due_dates")
+_OPEN_DUE_DATES = Step.objects.filter(plan=OuterRef("pk")).values_list(
+    Case(When(done=False, then="due_date"))
+)
+_LIST_ITEM_ROWS = Plan.objects.order_by("-created_at", "id").values(
+    *LIST_ITEM_COLUMNS, open_due_dates=ArraySubquery(_OPEN_DUE_DATES)
 )
 _PLAN_ROWS = Plan.objects.values(*LIST_ITEM_COLUMNS, "summary", "transition")
 _STEP_ROWS = Step.objects.order_by("order", "id").values(*STEP_COLUMNS)
@@ -73,8 +71,9 @@ _TASK_ROWS = Task.objects.order_by("order", "id").values_list(
 
 
 def _build_list_item(
-    *, row: Mapping[str, Any], step_count: int, open_step_due_dates: Sequence[date]
+    *, row: Mapping[str, Any], open_due_dates: Sequence[date | None]
 ) -> JsonObject:
+    """`open_due_dates` has one item for each step, which is None if the step is done."""
     status, failure_code = row["status"], row["failure_code"]
     # Derived on read, so that the plan fails on time even if no worker is running.
     if status == PlanStatus.GENERATING and row["generation_deadline"] <= timezone.now():
@@ -93,22 +92,15 @@ def _build_list_item(
         "failureCode": failure_code or None,
         "createdAt": row["created_at"],
         "percentDone": compute_percent_done(
-            done_step_count=step_count - len(open_step_due_dates), step_count=step_count
+            done_step_count=open_due_dates.count(None), step_count=len(open_due_dates)
         ),
-        "stepCount": step_count,
-        "openStepDueDates": sorted(open_step_due_dates),
+        "stepCount": len(open_due_dates),
+        "openStepDueDates": sorted(filter(None, open_due_dates)),
     }
 
 
 def _build_list_items(*, rows: QuerySet[Any, Any]) -> list[JsonObject]:
-    return [
-        _build_list_item(
-            row=row,
-            step_count=row["step_count"],
-            open_step_due_dates=row["open_step_due_dates"] or (),
-        )
-        for row in rows
-    ]
+    return [_build_list_item(row=row, open_due_dates=row["open_due_dates"]) for row in rows]
 
 
 def list_plans(*, user: User) -> list[JsonObject]:
@@ -170,8 +162,7 @@ def get_plan(*, user: User, plan_id: UUID) -> JsonObject:
     return {
         **_build_list_item(
             row=row,
-            step_count=len(step_rows),
-            open_step_due_dates=[step["due_date"] for step in step_rows if not step["done"]],
+            open_due_dates=[None if step["done"] else step["due_date"] for step in step_rows],
         ),
         "summary": row["summary"],
         "subjectType": row["transition"]["subjectType"],
