@@ -22,6 +22,14 @@ export interface Account extends Session {
   sync: Sync;
 }
 
+/** Restores the plans that Home needs. The sync restores the rest when it starts. */
+async function restoreLaunchPlans({ savedQueries, sync }: Account): Promise<void> {
+  // A queued edit can change which plan is active, and the progress of any plan in the list.
+  if (sync.queue.getState().edits.length > 0) return savedQueries.restoreAllPlans();
+  const activePlanId = sync.planCache.getActivePlanId();
+  if (activePlanId) await savedQueries.restorePlan(activePlanId);
+}
+
 /** Loads the account from the phone. It makes no request. */
 export async function loadAccount(
   services: DeviceServices,
@@ -41,6 +49,7 @@ export async function loadAccount(
   });
   const parts = { ...session, api, clock, queryClient, savedQueries, storage };
   const account: Account = { ...parts, sync: await loadSync(services, parts) };
+  await restoreLaunchPlans(account);
   return account;
 }
 

@@ -32,8 +32,8 @@ function AccountReminders({ writer }: { writer: NotificationWriter }): null {
 
   useEffect(() => {
     if (choice !== 'on' || isPermitted === false || plan === null) return writer.setSchedule([]);
-    // While either is loading, the last schedule is retained.
-    if (!plan || !isPermitted) return;
+    // While any of these is loading, the last schedule is retained.
+    if (!plan || !otherDeadlineDates || !isPermitted) return;
 
     const updateSchedule = (): void =>
       writer.setSchedule(

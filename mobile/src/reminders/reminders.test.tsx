@@ -192,9 +192,16 @@ test('a press that launches the app opens Today although an assessment was left 
 });
 
 describe('a deadline in a plan that is not active', () => {
+  const OTHER_PLAN_ID = 'other-plan-id';
+
   async function renderWithOtherPlan(status) {
     const deadline = createStep({ title: 'Register', isDeadline: true, dueDate: getDate(4) });
-    const otherPlan = createPlan({ title: 'Other plan', status, steps: [deadline] });
+    const otherPlan = createPlan({
+      id: OTHER_PLAN_ID,
+      title: 'Other plan',
+      status,
+      steps: [deadline],
+    });
     const activePlan = createPlan({ steps: [createStep({ dueDate: getDate(1) })] });
     const { services } = await renderHome([activePlan, otherPlan]);
     await press('button', 'Turn on reminders');
@@ -221,6 +228,27 @@ describe('a deadline in a plan that is not active', () => {
     await press('checkbox', /Register/);
 
     await waitForTimes(services, [getTimeMs(1)]);
+  });
+
+  test('keeps its reminder throughout a restart', async () => {
+    const services = await renderWithOtherPlan('ready');
+    await waitForTimes(services, [getTimeMs(1), getTimeMs(3)]);
+    const { replaceAll, scheduled } = services.notifications;
+    const expectedSchedule = [...scheduled];
+    replaceAll.mockClear();
+    const planRead = Promise.withResolvers();
+    const { getItem } = services.keyValueStore;
+    services.keyValueStore.getItem = async (key) => {
+      if (key.endsWith(OTHER_PLAN_ID)) await planRead.promise;
+      return getItem(key);
+    };
+
+    await restartApp(services);
+    await screen.findByRole('button', { name: /^Open plan/ });
+    await act(planRead.resolve);
+
+    await waitFor(() => expect(replaceAll).toHaveBeenCalled());
+    expect(replaceAll.mock.calls).toEqual([[expectedSchedule]]);
   });
 
   test('has no reminder once its plan is archived', async () => {

@@ -6,7 +6,7 @@ import {
 import type { AxiosInstance } from 'axios';
 
 import { ApiError } from '@/api/errors';
-import type { PlanListItem, Profile } from '@/api/generated/schema';
+import type { PlanListItem } from '@/api/generated/schema';
 import type { PlanCache } from '@/api/plans/planCache';
 import { createPlanListQuery, createPlanQuery, type TaggedPlan } from '@/api/plans/planQueries';
 import {
@@ -15,7 +15,6 @@ import {
   PLAN_QUERY_PREFIX,
   PROFILE_QUERY_KEY,
 } from '@/api/queryKeys';
-import { findActivePlanId } from '@/domain/activePlan';
 import { toListItem } from '@/domain/planEdits';
 import { isUnfinished } from '@/domain/planList';
 
@@ -27,6 +26,8 @@ interface RefresherOptions {
   planCache: PlanCache;
   /** Awaited before a refetch, which an edit's own response then reduces to a 304. */
   waitForEdits(): Promise<void>;
+  /** Awaited before the list is compared with the saved copies. */
+  restoreSavedPlans(): Promise<void>;
   isSocketReady(): boolean;
 }
 
@@ -131,10 +132,10 @@ export class PlanRefresher {
 
   /** Fetches one plan at a time, and after a failure waits for the next list. */
   private async prefetchOutdatedPlans(): Promise<void> {
-    const { api, queryClient, planCache } = this.options;
+    const { api, queryClient, planCache, restoreSavedPlans } = this.options;
+    await restoreSavedPlans();
     const items = planCache.getList() ?? [];
-    const profile = queryClient.getQueryData<Profile>(PROFILE_QUERY_KEY);
-    const activePlanId = findActivePlanId(items, profile?.activePlanId);
+    const activePlanId = planCache.getActivePlanId();
     const activeItems = items.filter(({ id }) => id === activePlanId);
     this.removeUnlistedPlans(items);
     for (const { id } of new Set([...activeItems, ...items])) {

@@ -43,6 +43,7 @@ export async function loadSync(
     queryClient,
     planCache,
     waitForEdits: () => queue.waitUntilIdle(),
+    restoreSavedPlans: savedQueries.restoreAllPlans,
     isSocketReady: () => socket.isReady,
   });
 
@@ -77,6 +78,7 @@ export async function loadSync(
     queue,
     planCache,
     start() {
+      void savedQueries.restoreAllPlans();
       queue.start();
       refresher.start();
       unsubscribers = [

@@ -27,6 +27,7 @@ function getStepIds({ sync: { planCache } }: Account): Set<string> | null {
 }
 
 async function removePhotosOfDeletedSteps(account: Account): Promise<void> {
+  await account.savedQueries.restoreAllPlans();
   const photos = await listPhotoFiles(account.storage);
   const stepIds = getStepIds(account);
   if (!stepIds) return;

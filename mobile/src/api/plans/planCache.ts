@@ -1,11 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosResponse } from 'axios';
 
+import { findActivePlanId } from '@/domain/activePlan';
 import { toListItem } from '@/domain/planEdits';
 
 import { type Tagged, toTagged } from '../conditionalGet';
-import type { Plan, PlanListItem } from '../generated/schema';
-import { getPlanQueryKey, PLAN_LIST_QUERY_KEY } from '../queryKeys';
+import type { Plan, PlanListItem, Profile } from '../generated/schema';
+import { getPlanQueryKey, PLAN_LIST_QUERY_KEY, PROFILE_QUERY_KEY } from '../queryKeys';
 import { updateQueryData, updateTaggedBody } from '../updateQueryData';
 import { DELETED_PLAN, type TaggedPlan } from './planQueries';
 
@@ -19,6 +20,11 @@ export class PlanCache {
 
   getPlan(planId: string): Plan | undefined {
     return this.queryClient.getQueryData<TaggedPlan>(getPlanQueryKey(planId))?.body ?? undefined;
+  }
+
+  getActivePlanId(): string | null {
+    const profile = this.queryClient.getQueryData<Profile>(PROFILE_QUERY_KEY);
+    return findActivePlanId(this.getList() ?? [], profile?.activePlanId);
   }
 
   /** Stores the plan that a write returned, unless a fetch has already brought a later one. */
