@@ -254,6 +254,25 @@ test('an acknowledged edit stays stored if the saved copy could not be written',
   expect(getTicks(phone.getPlan(planId))).toEqual([true, false, false]);
 });
 
+test('an acknowledged profile edit is not sent again after a later one', async () => {
+  const phone = await startSync([plan]);
+  const setItem = jest.spyOn(phone.services.keyValueStore, 'setItem');
+  phone.services.network.setOnline(false);
+  phone.queue.enqueue({ type: 'profile', changes: { county: 'Durham' } });
+  await advanceTime();
+  setItem.mockRejectedValue(new Error('SQLITE_FULL'));
+  phone.services.network.setOnline(true);
+  await phone.queue.flush();
+  setItem.mockRestore();
+  phone.queue.enqueue({ type: 'profile', changes: { county: 'Orange' } });
+  await advanceTime();
+
+  await phone.restart();
+
+  const counties = phone.server.getRequests('PUT /profile').map(({ body }) => body.county);
+  expect(counties).toEqual(['Durham', 'Orange']);
+});
+
 describe('editedAt', () => {
   test.each([DAY_MS, -DAY_MS])(
     'is the server time when the phone is off by %i ms',

@@ -141,7 +141,10 @@ export class EditQueue {
     try {
       await sendEdit(edit);
       // A full disk must not stop the queue, since the server is then the only durable copy.
-      await saveResult(edit).catch(() => store.retain(edit.id));
+      await saveResult(edit).catch(() => {
+        // A profile edit has no timestamp, so sending it again would overwrite a later one.
+        if (edit.type !== 'profile') store.retain(edit.id);
+      });
     } catch (error) {
       if (!isRefusal(error)) throw error;
       refusalCode = (error as ApiError).code;
