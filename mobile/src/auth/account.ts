@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 
 import { createApiClient } from '@/api/client';
 import type { Session } from '@/api/generated/schema';
-import { UNSENT_PHOTOS } from '@/api/photos/photoCache';
+import { restoreUnsentPhotos, UNSENT_PHOTOS } from '@/api/photos/photoCache';
 import { createQueryClient } from '@/api/queryClient';
 import { restoreSavedQueries, type SavedQueries } from '@/api/savedQueries';
 import { getSavedValue } from '@/api/savedValue';
@@ -49,7 +49,7 @@ export async function loadAccount(
   });
   const parts = { ...session, api, clock, queryClient, savedQueries, storage };
   const account: Account = { ...parts, sync: await loadSync(services, parts) };
-  await restoreLaunchPlans(account);
+  await Promise.all([restoreLaunchPlans(account), restoreUnsentPhotos(account)]);
   return account;
 }
 

@@ -5,7 +5,7 @@ import type { Attachment } from '../generated/schema';
 import { UNSAVED } from '../savedQueries';
 import { type SavedValue, updateSavedValue } from '../savedValue';
 import { updateQueryData } from '../updateQueryData';
-import { getPhotoFileName } from './photoFiles';
+import { getPhotoFileName, getUnsentMarkerName, listUnsentMarkers } from './photoFiles';
 
 export const ATTACHMENTS_QUERY_PREFIX = ['attachments'] as const;
 export const UNSENT_PHOTOS: SavedValue<UnsentPhoto[]> = {
@@ -31,8 +31,36 @@ export function updateAttachments(
   );
 }
 
-export function removeUnsentPhoto(account: Account, id: string): void {
-  updateSavedValue(account, UNSENT_PHOTOS, (photos) => photos.filter((photo) => photo.id !== id));
+function queueUpload(account: Account, photo: PhotoKey): void {
+  updateSavedValue(account, UNSENT_PHOTOS, (photos) =>
+    photos.some(({ id }) => id === photo.id) ? photos : [...photos, { ...photo, failure: null }],
+  );
+}
+
+/** Stores the photo and queues its upload. If it rejects, the photo is not on the phone. */
+export async function addUnsentPhoto(
+  account: Account,
+  photo: PhotoKey,
+  jpeg: Uint8Array,
+): Promise<void> {
+  await account.storage.files.write(getPhotoFileName(photo), jpeg);
+  try {
+    await account.storage.write(getUnsentMarkerName(photo), true);
+  } catch (error) {
+    await removeLocalPhoto(account, photo);
+    throw error;
+  }
+  queueUpload(account, photo);
+}
+
+/** UNSENT_PHOTOS is a saved query, which a failed read or write loses. The markers outlive it. */
+export async function restoreUnsentPhotos(account: Account): Promise<void> {
+  for (const photo of await listUnsentMarkers(account.storage)) queueUpload(account, photo);
+}
+
+export async function removeUnsentPhoto(account: Account, photo: PhotoKey): Promise<void> {
+  updateSavedValue(account, UNSENT_PHOTOS, (photos) => photos.filter(({ id }) => id !== photo.id));
+  await account.storage.remove(getUnsentMarkerName(photo));
 }
 
 /** Queues the failed uploads that `shouldRetry` selects. */
@@ -44,6 +72,6 @@ export function retryUploads(account: Account, shouldRetry: (photo: UnsentPhoto)
 
 /** Removes the phone's copy of the photo, and cancels its upload if one is queued. */
 export async function removeLocalPhoto(account: Account, photo: PhotoKey): Promise<void> {
-  removeUnsentPhoto(account, photo.id);
+  await removeUnsentPhoto(account, photo);
   await account.storage.files.remove(getPhotoFileName(photo));
 }

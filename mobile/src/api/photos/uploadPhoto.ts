@@ -53,7 +53,7 @@ export async function uploadPhoto(account: Account, photo: PhotoKey): Promise<vo
       ...attachments.filter(({ id }) => id !== attachment.id),
       attachment,
     ]);
-    removeUnsentPhoto(account, photo.id);
+    await removeUnsentPhoto(account, photo);
   } catch (error) {
     const code = error instanceof ApiError ? error.code : 'storage_error';
     const failure = { code, isRefusal: isRefusal(error) };

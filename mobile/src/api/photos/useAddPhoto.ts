@@ -4,9 +4,7 @@ import { useAccount } from '@/auth/SessionContext';
 import { useDevice } from '@/device/DeviceContext';
 import type { PhotoSource } from '@/device/photoPicker';
 
-import { updateSavedValue } from '../savedValue';
-import { UNSENT_PHOTOS } from './photoCache';
-import { getPhotoFileName } from './photoFiles';
+import { addUnsentPhoto } from './photoCache';
 
 export type AddPhotoOutcome = 'added' | 'canceled' | 'cameraDenied' | 'unreadable';
 
@@ -25,9 +23,7 @@ export function useAddPhoto(
     if (jpeg === null) return 'canceled';
     if (jpeg === 'unreadable') return jpeg;
 
-    const photo = { id: crypto.createUuid(), stepId, failure: null };
-    await account.storage.files.write(getPhotoFileName(photo), jpeg);
-    updateSavedValue(account, UNSENT_PHOTOS, (photos) => [...photos, photo]);
+    await addUnsentPhoto(account, { id: crypto.createUuid(), stepId }, jpeg);
     return 'added';
   }
 

@@ -5,7 +5,7 @@ import { createErrorResponse } from '@test/fakes/server';
 import { createFakeServices } from '@test/fakeServices';
 import { createPlan, createStep } from '@test/fixtures/plans';
 import { press } from '@test/interactions';
-import { renderSignedInApp, restartApp } from '@test/renderApp';
+import { renderApp, renderSignedInApp, restartApp } from '@test/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 const PHOTO_BASE64 = Buffer.from(PHOTO_BYTES).toString('base64');
@@ -67,9 +67,9 @@ describe('adding', () => {
     expect(services.photoPicker.pickPhoto.mock.calls).toEqual([['library']]);
   });
 
-  test('reports a phone with full storage', async () => {
+  test.each(['fileStore', 'keyValueStore'])('reports a full %s', async (storeName) => {
     const { services } = await renderStep();
-    jest.spyOn(services.fileStore, 'setItem').mockRejectedValue(new Error('No space left'));
+    jest.spyOn(services[storeName], 'setItem').mockRejectedValue(new Error('No space left'));
 
     await press('button', 'Choose photo');
 
@@ -87,6 +87,51 @@ describe('adding', () => {
     await act(() => services.network.setOnline(true));
 
     await waitFor(() => expect(jpegsById.size).toBe(1));
+  });
+
+  test('sends an unsent photo although the saved queries were unreadable at launch', async () => {
+    const { services, jpegsById } = await renderStep();
+    await act(() => services.network.setOnline(false));
+    await press('button', 'Take photo');
+    await findButton('Open photo 1, Not sent');
+    await screen.unmount();
+    const { items } = services.keyValueStore;
+    [...items.keys()].filter((key) => key.includes('query/')).forEach((key) => items.set(key, ''));
+    services.network.setOnline(true);
+
+    await renderApp(services);
+
+    await waitFor(() => expect(jpegsById.size).toBe(1));
+  });
+
+  test('sends a photo after sign-in if the session expired while the camera was open', async () => {
+    const { services, jpegsById } = await renderStep();
+    const capture = Promise.withResolvers();
+    services.photoPicker.pickPhoto.mockReturnValue(capture.promise);
+    await press('button', 'Take photo');
+    services.server.handle('GET /drafts', () => createErrorResponse(401, 'authentication_failed'));
+    await act(() => services.network.setOnline(false));
+    await act(() => services.network.setOnline(true));
+    await screen.findByText('You were signed out');
+    await act(() => capture.resolve(PHOTO_BYTES));
+    await screen.unmount();
+    services.server.handle('GET /drafts', () => []);
+
+    await renderSignedInApp(services);
+
+    await waitFor(() => expect(jpegsById.size).toBe(1));
+  });
+
+  test('does not send a photo again after a restart', async () => {
+    const { services } = await renderStep();
+    await press('button', 'Take photo');
+    await findButton('Open photo 1');
+
+    await restartApp(services);
+    await openStep();
+
+    await findButton('Open photo 1');
+    expect(services.server.getRequests('POST /steps')).toHaveLength(1);
   });
 
   test('explains a refusal, and sends the photo on Retry', async () => {
