@@ -37,6 +37,8 @@ test('expired session', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('You were signed out')).toBeVisible();
   await captureScreen(page, 'welcome-expired');
+  await page.getByRole('button', { name: 'Remove my data from this phone' }).click();
+  await captureScreen(page, 'welcome-erase-dialog');
 });
 
 test('first profile load', async ({ page }) => {
