@@ -71,6 +71,7 @@ test('an accepted offer schedules text without plan content at the chosen time',
   await press('button', 'Turn on reminders');
 
   expect(await screen.findByText('Reminders are on for 6:30 PM.')).toBeOnTheScreen();
+  await waitFor(() => expect(notifications.scheduled).not.toEqual([]));
   expect(notifications.scheduled).toEqual([
     { timeMs: getTimeMs(2, '18:30'), body: 'You have 1 thing to do today.' },
     {
