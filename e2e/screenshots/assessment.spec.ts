@@ -90,6 +90,8 @@ test('generation in progress', async ({ page }) => {
   await page.route(/\/plans\/[\da-f-]{36}$/, (route) => route.abort());
   await pressButton(page, 'Make the plan');
   await captureAfterText(page, 'Making the plan', 'generating');
+  await page.route(`${API_URL}/plans`, (route) => route.abort());
+  await captureAfterText(page, "We can't check on the plan", 'generating-poll-error');
   await setOnline(page, false);
   await captureAfterText(page, "We'll show the plan", 'generating-running-offline');
   await pressButton(page, 'Close');

@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureScreen, suspendLongTimers } from '../support/capture';
 import {
   DANVILLE_VIRGINIA,
   getResourceRows,
@@ -40,6 +40,30 @@ test('list, search and map', async ({ page }) => {
   await pressButton(page, 'Back to all results');
   await pressButton(page, 'Show more of the list');
   await captureScreen(page, 'directory-map-expanded');
+});
+
+test('map that is loading, and map that failed', async ({ page }) => {
+  await openDirectory(page);
+  await expect(getResourceRows(page).first()).toBeVisible();
+  await suspendLongTimers(page);
+  await page.evaluate(() => Object.assign(window, { previewMapOutcome: 'stalled' }));
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading the map' })).toBeVisible();
+  await captureScreen(page, 'directory-map-loading');
+  await page.getByRole('tab', { name: 'List' }).click();
+  await page.evaluate(() => Object.assign(window, { previewMapOutcome: 'failed' }));
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await captureWhenVisible(page, "The map didn't load", 'directory-map-error');
+});
+
+test('location in another county, and the county picker', async ({ page }) => {
+  await grantLocation(page, RALEIGH);
+  await openDirectory(page, { county: 'Durham' });
+  await captureWhenVisible(page, 'Show Durham', 'directory-other-county');
+  await pressButton(page, 'Wake County, change');
+  await captureWhenVisible(page, 'Choose a county', 'county-picker');
+  await page.getByRole('searchbox', { name: 'Search counties' }).fill('zzzz');
+  await captureWhenVisible(page, 'No county by that name', 'county-picker-no-match');
 });
 
 test('veteran filter, empty county and offline states', async ({ page }) => {
@@ -107,4 +131,26 @@ test('resource without a phone, without a plan and deactivated', async ({ page }
   await searchDirectory(page, 'dmv');
   await pressButton(page, /^NCDMV/);
   await captureWhenVisible(page, 'No longer available', 'resource-unavailable');
+});
+
+test('resource with a link that does not open, and resource that was deleted', async ({ page }) => {
+  await openDirectory(page);
+  await searchDirectory(page, 'ncworks');
+  await pressButton(page, /^NCWorks/);
+  await suspendLongTimers(page);
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('No app handles the URL');
+    };
+  });
+  await pressButton(page, 'Directions');
+  await captureWhenVisible(page, 'No map app opened', 'resource-link-error');
+  await pressButton(page, 'Copy');
+  await pressButton(page, 'Back');
+  await page.route('**/resources/*', (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: '' } }),
+  );
+  await searchDirectory(page, 'dmv');
+  await pressButton(page, /^NCDMV/);
+  await captureWhenVisible(page, /find this listing/, 'resource-missing');
 });

@@ -27,6 +27,16 @@ test('Welcome and Role Select', async ({ page }) => {
   await captureScreen(page, 'role-select');
 });
 
+test('wrong password', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Sign in' }).click();
+  await page.getByLabel('Email', { exact: true }).fill(createEmail());
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'welcome-wrong-password');
+});
+
 test('expired session', async ({ page }) => {
   const user = await createUser();
   await signIn(page, user);

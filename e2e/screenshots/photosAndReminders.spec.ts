@@ -16,6 +16,8 @@ const getButton = (page: Page, name: string) => page.getByRole('button', { name,
 test('photos', async ({ page }) => {
   await signInOnStep(page);
   await captureCentered(page, getButton(page, 'Take photo'), 'photos-empty');
+  await choosePhoto(page, Buffer.from('not an image'));
+  await captureCentered(page, page.getByRole('alert'), 'photos-unreadable');
 
   await choosePhoto(page, await drawCardImage(page));
   await expect(getButton(page, 'Open photo 1')).toBeVisible();
@@ -35,7 +37,8 @@ test('photos', async ({ page }) => {
 });
 
 test('photos that cannot be downloaded', async ({ page }) => {
-  await page.route('**/attachments/*', (route) => route.abort());
+  const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
+  await page.route('**/attachments/*', (route) => failure.then(() => route.abort()));
   const { user, attachmentsPath } = await signInOnStep(page);
   const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await drawCardImage(page) };
   for (let index = 0; index < 5; index += 1) {
@@ -43,6 +46,12 @@ test('photos that cannot be downloaded', async ({ page }) => {
   }
   await setOnline(page, false);
   await setOnline(page, true);
+
+  await page.getByRole('button', { name: /^Open photo 1/ }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading the photo' })).toBeVisible();
+  await captureScreen(page, 'photo-loading');
+  await pressButton(page, 'Close');
+  failRequests();
 
   const thumbnail = getButton(page, 'Open photo 1, Not loaded');
   await captureCentered(page, thumbnail, 'photos-full-not-loaded');

@@ -10,7 +10,7 @@ import {
 } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
 import { chooseDate, failNextGeneration } from '../support/assessment';
-import { captureScreen } from '../support/capture';
+import { captureScreen, suspendLongTimers } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { pressButton } from '../support/interactions';
 
@@ -49,16 +49,6 @@ async function capture(page: Page, text: string | RegExp, name: string) {
   await captureScreen(page, name);
 }
 
-/** Keeps a notice on screen for as long as its screenshots take. */
-function suspendLongTimers(page: Page) {
-  return page.evaluate(() => {
-    const startTimer = window.setTimeout;
-    const setTimeout = (handler: TimerHandler, delayMs = 0) =>
-      startTimer(handler, delayMs > 2000 ? 600_000 : delayMs);
-    Object.assign(window, { setTimeout });
-  });
-}
-
 async function openStep(page: Page, title: string) {
   await pressButton(page, /^Open plan/);
   await page.getByRole('button', { name: `Open step, ${title}` }).click();
@@ -80,7 +70,10 @@ test('loading and error', async ({ page }) => {
   await capture(page, '5 of 5 left', 'home-loading');
   await openTab(page, 'Today');
   await captureScreen(page, 'today-loading');
+  await openTab(page, 'Plans');
+  await captureScreen(page, 'plans-loading');
   failRequests();
+  await openTab(page, 'Today');
   await capture(page, "Can't connect", 'today-error');
   await openTab(page, 'Home');
   await capture(page, "Can't connect", 'home-error');
@@ -127,6 +120,23 @@ test('Plan Detail', async ({ page }) => {
   await setOnline(page, true);
   await user.api.delete(`/plans/${plan.id}`);
   await capture(page, 'This plan is gone', 'plan-deleted');
+});
+
+test('Plan Detail without a saved copy, and without steps', async ({ page }) => {
+  const user = await createUser();
+  const plan = await generatePlan(user);
+  for (const { id } of plan.steps) await user.api.delete(`/steps/${id}`);
+  const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
+  await page.route(`${API_URL}/plans/${plan.id}`, (route) => failure.then(() => route.abort()));
+  await signIn(page, user);
+  await openTab(page, 'Plans');
+  await pressButton(page, /^Open plan/);
+  await captureScreen(page, 'plan-loading');
+  failRequests();
+  await capture(page, "Can't connect", 'plan-error');
+  await page.unroute(`${API_URL}/plans/${plan.id}`);
+  await pressButton(page, 'Retry');
+  await capture(page, 'No steps in this plan', 'plan-no-steps');
 });
 
 test('Step Detail', async ({ page }) => {

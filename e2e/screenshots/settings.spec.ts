@@ -79,3 +79,11 @@ test('account deletion', async ({ page }) => {
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   await captureScreen(page, 'deletion-done');
 });
+
+test('render error', async ({ page }) => {
+  // Credits throws while rendering a credit that has no `attributions`.
+  await page.route('**/resources/credits', (route) => route.fulfill({ json: [{}] }));
+  await pressButton(page, /^Credits/);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'render-error');
+});

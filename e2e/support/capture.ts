@@ -42,6 +42,16 @@ function createTextScaleRules(scale: number) {
   return rules.join('\n') || '/* no text */';
 }
 
+/** Keeps a state that a timer would end, such as a toast, for as long as its screenshots take. */
+export function suspendLongTimers(page: Page) {
+  return page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    const setTimeout = (handler: TimerHandler, delayMs = 0) =>
+      startTimer(handler, delayMs > 2000 ? 600_000 : delayMs);
+    Object.assign(window, { setTimeout });
+  });
+}
+
 /** Saves screenshots/VARIANT/NAME.png for each variant, and checks WCAG 2.2 AA with axe. */
 export async function captureScreen(page: Page, name: string) {
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useImperativeHandle, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { categoryIcons } from '@/components/categoryIcons';
@@ -16,6 +16,13 @@ import {
   type Size,
   type Viewport,
 } from './mapProjection';
+
+declare global {
+  interface Window {
+    /** Set by the screenshot harness, to make the next map that mounts stall or fail. */
+    previewMapOutcome?: 'stalled' | 'failed';
+  }
+}
 
 const TARGET_SIZE = 48;
 
@@ -111,8 +118,13 @@ function CountyMap({ scene, cameraRef, onSelectPins, onRendered }: MapViewProps)
 }
 
 /** Draws county outlines and pins without MapLibre. It has no roads, labels or gestures. */
-export function BrowserMapView(props: MapViewProps): ReactElement {
-  return <CountyMap key={props.scene.county} {...props} />;
+export function BrowserMapView(props: MapViewProps): ReactNode {
+  const { onError } = props;
+  const [outcome] = useState(window.previewMapOutcome);
+  useEffect(() => {
+    if (outcome === 'failed') onError();
+  }, [onError, outcome]);
+  return outcome ? null : <CountyMap key={props.scene.county} {...props} />;
 }
 
 const styles = StyleSheet.create({
