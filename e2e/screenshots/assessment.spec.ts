@@ -1,9 +1,9 @@
-import { expect, type Page, test } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 
 import { createDraft, createUser, generatePlan, getDate } from '../support/api';
 import { setOnline, signIn } from '../support/app';
 import { chooseCounty, chooseDate, failNextGeneration } from '../support/assessment';
-import { captureScreen } from '../support/capture';
+import { captureAfterText, captureAroundText, captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { chooseOption, pressButton } from '../support/interactions';
 
@@ -13,11 +13,6 @@ async function openLastSection(page: Page, answers: object = {}) {
   await signIn(page, user);
   await pressButton(page, /^Continue/);
   return user;
-}
-
-async function captureAfterText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
-  await captureScreen(page, name);
 }
 
 // Danville, Virginia.
@@ -40,28 +35,30 @@ test('sections', async ({ page }) => {
   await captureScreen(page, 'assessment-2');
   await pressButton(page, 'Next');
   await pressButton(page, 'Use my location');
-  await captureAfterText(page, 'North Carolina only', 'assessment-3-outside');
+  await captureAroundText(page, 'North Carolina only', 'assessment-3-outside');
   await page.context().setGeolocation({ latitude: 35.9, longitude: -78.8, accuracy: 3000 });
   await pressButton(page, 'Use my location');
-  await captureAfterText(page, 'near a county line', 'assessment-3-uncertain');
+  await captureAroundText(page, 'near a county line', 'assessment-3-uncertain');
   await chooseCounty(page, 'Wake');
   await captureScreen(page, 'assessment-3');
   await pressButton(page, 'Next');
   await page.getByRole('radio', { name: 'Not sure' }).first().click();
   await captureScreen(page, 'assessment-4');
   await pressButton(page, 'Next');
-  await captureAfterText(page, 'Pick at least one', 'assessment-4-error');
+  await captureAroundText(page, 'Pick at least one', 'assessment-4-error');
   await page.getByRole('checkbox', { name: /^Housing/ }).click();
   await page.getByRole('checkbox', { name: /^Money/ }).click();
-  await captureScreen(page, 'assessment-4-end');
+  await captureAroundText(page, 'Money and food', 'assessment-4-end');
   await pressButton(page, 'Next');
   await page.getByRole('checkbox', { name: 'Birth certificate' }).click();
   await chooseOption(page, 'Post-release');
   await captureScreen(page, 'assessment-5');
+  await captureAroundText(page, 'Type of conviction', 'assessment-5-end');
   await pressButton(page, 'Next');
   await chooseOption(page, 'Bus');
   await chooseOption(page, /^A little/);
   await captureScreen(page, 'assessment-6');
+  await captureAroundText(page, 'Enough for small fees', 'assessment-6-end');
 });
 
 test('military wording with an AI planner', async ({ page }) => {

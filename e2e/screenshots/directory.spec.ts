@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { captureScreen, suspendLongTimers } from '../support/capture';
+import { captureAfterText, captureAroundText, captureScreen, suspendLongTimers } from '../support/capture';
 import {
   DANVILLE_VIRGINIA,
   getResourceRows,
@@ -17,26 +17,21 @@ async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name }).first().click();
 }
 
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('list, search and map', async ({ page }) => {
   await grantLocation(page, RALEIGH);
   await openDirectory(page);
-  await captureWhenVisible(page, /places in Wake/, 'directory-list');
+  await captureAfterText(page, /places in Wake/, 'directory-list');
   await searchDirectory(page, 'a place to sleep');
   await expect(getResourceRows(page).first()).toContainText('Homeless Help Line');
   await captureScreen(page, 'directory-search');
   await searchDirectory(page, 'zzzz');
-  await captureWhenVisible(page, 'No matches', 'directory-no-matches');
+  await captureAfterText(page, 'No matches', 'directory-no-matches');
   await pressButton(page, 'Clear all');
   await page.getByRole('tab', { name: 'Map' }).click();
-  await captureWhenVisible(page, /no pin on the map/, 'directory-map');
+  await captureAfterText(page, /no pin on the map/, 'directory-map');
   await page.getByRole('radio', { name: 'Jobs' }).click();
   await pressButton(page, /^NCWorks.*Wake Forest\)$/);
-  await captureWhenVisible(page, 'Selected place', 'directory-map-selection');
+  await captureAfterText(page, 'Selected place', 'directory-map-selection');
   await pressButton(page, 'Back to all results');
   await pressButton(page, 'Show more of the list');
   await captureScreen(page, 'directory-map-expanded');
@@ -53,42 +48,42 @@ test('map that is loading, and map that failed', async ({ page }) => {
   await page.getByRole('tab', { name: 'List' }).click();
   await page.evaluate(() => Object.assign(window, { previewMapOutcome: 'failed' }));
   await page.getByRole('tab', { name: 'Map' }).click();
-  await captureWhenVisible(page, "The map didn't load", 'directory-map-error');
+  await captureAfterText(page, "The map didn't load", 'directory-map-error');
 });
 
 test('location in another county, and the county picker', async ({ page }) => {
   await grantLocation(page, RALEIGH);
   await openDirectory(page, { county: 'Durham' });
-  await captureWhenVisible(page, 'Show Durham', 'directory-other-county');
+  await captureAfterText(page, 'Show Durham', 'directory-other-county');
   await pressButton(page, 'Wake County, change');
-  await captureWhenVisible(page, 'Choose a county', 'county-picker');
+  await captureAfterText(page, 'Choose a county', 'county-picker');
   await page.getByRole('searchbox', { name: 'Search counties' }).fill('zzzz');
-  await captureWhenVisible(page, 'No county by that name', 'county-picker-no-match');
+  await captureAfterText(page, 'No county by that name', 'county-picker-no-match');
 });
 
 test('veteran filter, empty county and offline states', async ({ page }) => {
   await openDirectory(page, { role: 'veteran' });
   await page.getByRole('radio', { name: 'Housing' }).click();
-  await captureWhenVisible(page, /places in Wake/, 'directory-veteran');
+  await captureAfterText(page, /places in Wake/, 'directory-veteran');
   await pressButton(page, 'Wake County, change');
   await pickCounty(page, 'Tyrrell');
-  await captureWhenVisible(page, 'None listed in Tyrrell County', 'directory-empty');
+  await captureAfterText(page, 'None listed in Tyrrell County', 'directory-empty');
   await pressButton(page, 'Clear all');
   await setOnline(page, false);
-  await captureWhenVisible(page, 'Saved copy', 'directory-saved-copy');
+  await captureAfterText(page, 'Saved copy', 'directory-saved-copy');
   await pressButton(page, /^Also serves/);
-  await captureScreen(page, 'directory-serving-group');
+  await captureAroundText(page, /^Also serves/, 'directory-serving-group');
   await pressButton(page, 'Tyrrell County, change');
   await pickCounty(page, 'Dare');
-  await captureWhenVisible(page, 'Open saved Wake County', 'directory-error');
+  await captureAfterText(page, 'Open saved Wake County', 'directory-error');
 });
 
 test('outside North Carolina, no county and loading', async ({ page }) => {
   await grantLocation(page, DANVILLE_VIRGINIA);
   await openDirectory(page, { county: undefined });
-  await captureWhenVisible(page, /North Carolina only/, 'directory-outside-nc');
+  await captureAfterText(page, /North Carolina only/, 'directory-outside-nc');
   await pressButton(page, 'Close');
-  await captureWhenVisible(page, 'Where do you need help?', 'directory-no-county');
+  await captureAfterText(page, 'Where do you need help?', 'directory-no-county');
   await page.route('**/resources?*', () => undefined);
   await pressButton(page, 'Pick a county');
   await pickCounty(page, 'Wake');
@@ -103,11 +98,12 @@ test('resource detail', async ({ page }) => {
   await openTab(page, 'Directory');
   await searchDirectory(page, 'ncworks');
   await pressButton(page, /^NCWorks/);
-  await captureWhenVisible(page, 'Tap to call', 'resource-detail');
+  await captureAfterText(page, 'Tap to call', 'resource-detail');
+  await captureAroundText(page, 'Report a problem', 'resource-detail-end');
   await pressButton(page, 'Add to plan');
-  await captureWhenVisible(page, 'Best fit', 'resource-add-to-plan');
+  await captureAfterText(page, 'Best fit', 'resource-add-to-plan');
   await pressButton(page, /You can replace one/);
-  await captureWhenVisible(page, 'Replace one?', 'resource-replace');
+  await captureAfterText(page, 'Replace one?', 'resource-replace');
   await pressButton(page, 'Close');
   await pressButton(page, 'Report a problem');
   await page.getByRole('radio', { name: 'The hours are wrong' }).click();
@@ -118,9 +114,9 @@ test('resource without a phone, without a plan and deactivated', async ({ page }
   await openDirectory(page, { county: 'Guilford' });
   await searchDirectory(page, 'shelter');
   await pressButton(page, /No phone listed/);
-  await captureWhenVisible(page, 'No phone number listed', 'resource-no-phone');
+  await captureAfterText(page, 'No phone number listed', 'resource-no-phone');
   await pressButton(page, 'Add to plan');
-  await captureWhenVisible(page, /^Answer a few questions to get a plan/, 'resource-no-plan');
+  await captureAfterText(page, /^Answer a few questions to get a plan/, 'resource-no-plan');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await captureScreen(page, 'directory-shelters');
@@ -130,7 +126,7 @@ test('resource without a phone, without a plan and deactivated', async ({ page }
   });
   await searchDirectory(page, 'dmv');
   await pressButton(page, /^NCDMV/);
-  await captureWhenVisible(page, 'No longer available', 'resource-unavailable');
+  await captureAfterText(page, 'No longer available', 'resource-unavailable');
 });
 
 test('resource with a link that does not open, and resource that was deleted', async ({ page }) => {
@@ -144,7 +140,7 @@ test('resource with a link that does not open, and resource that was deleted', a
     };
   });
   await pressButton(page, 'Directions');
-  await captureWhenVisible(page, 'No map app opened', 'resource-link-error');
+  await captureAfterText(page, 'No map app opened', 'resource-link-error');
   await pressButton(page, 'Copy');
   await pressButton(page, 'Back');
   await page.route('**/resources/*', (route) =>
@@ -152,5 +148,5 @@ test('resource with a link that does not open, and resource that was deleted', a
   );
   await searchDirectory(page, 'dmv');
   await pressButton(page, /^NCDMV/);
-  await captureWhenVisible(page, /find this listing/, 'resource-missing');
+  await captureAfterText(page, /find this listing/, 'resource-missing');
 });

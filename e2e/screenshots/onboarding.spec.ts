@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createEmail, createUser, PASSWORD, runServerCode } from '../support/api';
 import { openApp, setOnline, signIn } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureAroundText, captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { pressButton } from '../support/interactions';
 
@@ -18,8 +18,7 @@ test('Welcome and Role Select', async ({ page }) => {
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await setOnline(page, false);
   await pressButton(page, 'Create account');
-  await expect(page.getByText("Can't connect")).toBeVisible();
-  await captureScreen(page, 'welcome-offline');
+  await captureAroundText(page, "Can't connect", 'welcome-offline');
 
   await setOnline(page, true);
   await pressButton(page, 'Retry');
@@ -33,8 +32,7 @@ test('wrong password', async ({ page }) => {
   await page.getByLabel('Email', { exact: true }).fill(createEmail());
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await pressButton(page, 'Sign in');
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'welcome-wrong-password');
+  await captureScreen(page, 'welcome-wrong-password', page.getByRole('alert'));
 });
 
 test('expired session', async ({ page }) => {
@@ -87,6 +85,6 @@ test('Get help now', async ({ page }) => {
   await pressButton(page, 'Get help now');
   await captureScreen(page, 'help');
 
-  await page.getByRole('button', { name: /Domestic Violence/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'help-end');
+  await captureAroundText(page, 'Start CPR', 'help-overdose');
+  await captureAroundText(page, 'Domestic Violence', 'help-end');
 });

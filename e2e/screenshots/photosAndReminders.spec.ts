@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
@@ -6,24 +6,19 @@ import { captureScreen } from '../support/capture';
 import { choosePhoto, drawCardImage, signInOnStep } from '../support/photos';
 import { pressButton } from '../support/interactions';
 
-async function captureCentered(page: Page, locator: Locator, name: string) {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, name);
-}
-
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('photos', async ({ page }) => {
   await signInOnStep(page);
-  await captureCentered(page, getButton(page, 'Take photo'), 'photos-empty');
+  await captureScreen(page, 'photos-empty', getButton(page, 'Take photo'));
   await choosePhoto(page, Buffer.from('not an image'));
-  await captureCentered(page, page.getByRole('alert'), 'photos-unreadable');
+  await captureScreen(page, 'photos-unreadable', page.getByRole('alert'));
 
   await choosePhoto(page, await drawCardImage(page));
   await expect(getButton(page, 'Open photo 1')).toBeVisible();
   await setOnline(page, false);
   await choosePhoto(page, await drawCardImage(page, 'BUS PASS', '#566573'));
-  await captureCentered(page, page.getByText('Photo not sent yet'), 'photos-unsent');
+  await captureScreen(page, 'photos-unsent', page.getByText('Photo not sent yet'));
 
   await getButton(page, 'Open photo 1').click();
   await captureScreen(page, 'photo');
@@ -54,7 +49,7 @@ test('photos that cannot be downloaded', async ({ page }) => {
   failRequests();
 
   const thumbnail = getButton(page, 'Open photo 1, Not loaded');
-  await captureCentered(page, thumbnail, 'photos-full-not-loaded');
+  await captureScreen(page, 'photos-full-not-loaded', thumbnail);
   await thumbnail.click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'photo-error');
@@ -64,19 +59,19 @@ test('reminders', async ({ page }) => {
   const user = await createUser();
   await generatePlan(user);
   await signIn(page, user);
-  await captureCentered(page, getButton(page, 'Turn on reminders'), 'reminders-offer');
+  await captureScreen(page, 'reminders-offer', getButton(page, 'Turn on reminders'));
 
   page.once('dialog', (dialog) => dialog.dismiss());
   await pressButton(page, 'Turn on reminders');
-  await captureCentered(page, getButton(page, 'Open settings'), 'reminders-offer-denied');
+  await captureScreen(page, 'reminders-offer-denied', getButton(page, 'Open settings'));
 
   await openTab(page, 'Settings');
   const reminderSwitch = page.getByRole('switch', { name: /^Reminders/ });
-  await captureCentered(page, reminderSwitch, 'reminders-settings-denied');
+  await captureScreen(page, 'reminders-settings-denied', reminderSwitch);
   await reminderSwitch.click();
   page.once('dialog', (dialog) => dialog.accept());
   await reminderSwitch.click();
-  await captureCentered(page, reminderSwitch, 'reminders-settings');
+  await captureScreen(page, 'reminders-settings', reminderSwitch);
   await pressButton(page, /^Remind me at/);
   await captureScreen(page, 'reminders-time');
 });

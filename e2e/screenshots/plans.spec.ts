@@ -10,7 +10,7 @@ import {
 } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
 import { chooseDate, failNextGeneration } from '../support/assessment';
-import { captureScreen, suspendLongTimers } from '../support/capture';
+import { captureAfterText, captureAroundText, captureScreen, suspendLongTimers } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { pressButton } from '../support/interactions';
 
@@ -43,12 +43,6 @@ async function generateFailedPlan(user: TestUser) {
   await user.api.post('/plans/generate', { data: { assessmentId: await createDraft(user) } });
 }
 
-async function capture(page: Page, text: string | RegExp, name: string) {
-  const element = page.getByText(text).filter({ visible: true }).first();
-  await element.scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
-
 async function openStep(page: Page, title: string) {
   await pressButton(page, /^Open plan/);
   await page.getByRole('button', { name: `Open step, ${title}` }).click();
@@ -56,42 +50,42 @@ async function openStep(page: Page, title: string) {
 
 test('no plan', async ({ page }) => {
   await signIn(page, await createUser());
-  await capture(page, 'No plan yet', 'home-empty');
+  await captureAfterText(page, 'No plan yet', 'home-empty');
   await openTab(page, 'Today');
-  await capture(page, 'No plan yet', 'today-empty');
+  await captureAfterText(page, 'No plan yet', 'today-empty');
   await openTab(page, 'Plans');
-  await capture(page, 'No plan yet', 'plans-empty');
+  await captureAfterText(page, 'No plan yet', 'plans-empty');
 });
 
 test('loading and error', async ({ page }) => {
   const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
   await page.route(`${API_URL}/plans`, (route) => failure.then(() => route.abort()));
   await signIn(page, await createUser());
-  await capture(page, '5 of 5 left', 'home-loading');
+  await captureAfterText(page, '5 of 5 left', 'home-loading');
   await openTab(page, 'Today');
   await captureScreen(page, 'today-loading');
   await openTab(page, 'Plans');
   await captureScreen(page, 'plans-loading');
   failRequests();
   await openTab(page, 'Today');
-  await capture(page, "Can't connect", 'today-error');
+  await captureAfterText(page, "Can't connect", 'today-error');
   await openTab(page, 'Home');
-  await capture(page, "Can't connect", 'home-error');
+  await captureAfterText(page, "Can't connect", 'home-error');
   await openTab(page, 'Plans');
-  await capture(page, "Can't connect", 'plans-error');
+  await captureAfterText(page, "Can't connect", 'plans-error');
 });
 
 test('Home and Today', async ({ page }) => {
   const user = await createUser();
   await generatePlanInProgress(user);
   await signIn(page, user);
-  await capture(page, 'Active plan', 'home');
+  await captureAfterText(page, 'Active plan', 'home');
   await openTab(page, 'Today');
   await page.getByRole('checkbox').first().click();
-  await capture(page, /^\d+ of \d+ done$/, 'today');
+  await captureAfterText(page, /^\d+ of \d+ done$/, 'today');
   await setOnline(page, false);
   await page.getByRole('checkbox').nth(2).click();
-  await capture(page, /^\d+ of \d+ done$/, 'today-offline');
+  await captureAfterText(page, /^\d+ of \d+ done$/, 'today-offline');
 });
 
 test('Plan Detail', async ({ page }) => {
@@ -99,11 +93,11 @@ test('Plan Detail', async ({ page }) => {
   const plan = await generatePlanInProgress(user);
   await signIn(page, user);
   await pressButton(page, /^Open plan/);
-  await capture(page, 'Release date', 'plan');
+  await captureAfterText(page, 'Release date', 'plan');
   await pressButton(page, /^Release date/);
-  await capture(page, 'Move the dates', 'plan-reschedule');
+  await captureAfterText(page, 'Move the dates', 'plan-reschedule');
   await chooseDate(page, getDate(90), /^New date/);
-  await capture(page, 'Only the dates move', 'plan-reschedule-far');
+  await captureAfterText(page, 'Only the dates move', 'plan-reschedule-far');
   await pressButton(page, 'Close');
   // A browser does not report rows that a resize moved, so the list is opened again.
   await pressButton(page, 'Back');
@@ -112,14 +106,14 @@ test('Plan Detail', async ({ page }) => {
   await captureScreen(page, 'plan-steps');
   await pressButton(page, 'Add a step');
   await pressButton(page, 'Add step');
-  await capture(page, 'Give the step a name', 'plan-add-step');
+  await captureAfterText(page, 'Give the step a name', 'plan-add-step');
   await setOnline(page, false);
-  await capture(page, 'needs a connection', 'plan-add-step-offline');
+  await captureAfterText(page, 'needs a connection', 'plan-add-step-offline');
   await pressButton(page, 'Close');
-  await capture(page, 'Export', 'plan-offline');
+  await captureAroundText(page, 'Offline. You can keep going', 'plan-offline');
   await setOnline(page, true);
   await user.api.delete(`/plans/${plan.id}`);
-  await capture(page, 'This plan is gone', 'plan-deleted');
+  await captureAfterText(page, 'This plan is gone', 'plan-deleted');
 });
 
 test('Plan Detail without a saved copy, and without steps', async ({ page }) => {
@@ -133,10 +127,10 @@ test('Plan Detail without a saved copy, and without steps', async ({ page }) => 
   await pressButton(page, /^Open plan/);
   await captureScreen(page, 'plan-loading');
   failRequests();
-  await capture(page, "Can't connect", 'plan-error');
+  await captureAfterText(page, "Can't connect", 'plan-error');
   await page.unroute(`${API_URL}/plans/${plan.id}`);
   await pressButton(page, 'Retry');
-  await capture(page, 'No steps in this plan', 'plan-no-steps');
+  await captureAroundText(page, 'No steps in this plan', 'plan-no-steps');
 });
 
 test('Step Detail', async ({ page }) => {
@@ -154,21 +148,23 @@ test('Step Detail', async ({ page }) => {
   });
   await signIn(page, user);
   await openStep(page, step.title);
-  await capture(page, 'Legal help and ID', 'step');
-  await capture(page, 'Find more help', 'step-resources');
+  await captureAfterText(page, 'Legal help and ID', 'step');
+  await captureAroundText(page, /^Tasks$/, 'step-tasks');
+  await captureAroundText(page, 'Find more help', 'step-resources');
   await page.getByLabel('Notes').fill('Front desk said to come at 9. Bring both papers.');
-  await capture(page, 'Remove this step', 'step-notes');
+  await captureScreen(page, 'step-notes', page.getByLabel('Notes'));
+  await captureAroundText(page, 'Remove this step', 'step-end');
   await pressButton(page, 'Remove this step');
-  await capture(page, 'gone for good', 'step-remove');
+  await captureAfterText(page, 'gone for good', 'step-remove');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Add a task');
-  await capture(page, 'What needs to be done', 'step-add-task');
+  await captureAfterText(page, 'What needs to be done', 'step-add-task');
   await pressButton(page, 'Close');
   await chooseDate(page, getDate(9), /^Due date/);
-  await capture(page, 'The real deadline does not move', 'step-deadline');
+  await captureAfterText(page, 'The real deadline does not move', 'step-deadline');
   await pressButton(page, 'Keep the date');
   await user.api.delete(`/steps/${step.id}`);
-  await capture(page, 'This step is gone', 'step-deleted');
+  await captureAfterText(page, 'This step is gone', 'step-deleted');
 });
 
 test('before separation, and milestones', async ({ page }) => {
@@ -180,26 +176,27 @@ test('before separation, and milestones', async ({ page }) => {
   }
   await user.api.patch(`/steps/${plan.steps[0].id}`, { data: { dueDate: getDate(60) } });
   await signIn(page, user);
-  await capture(page, 'Nothing due today', 'home-clear');
+  await captureAfterText(page, 'Nothing due today', 'home-clear');
   await openTab(page, 'Today');
-  await capture(page, 'Up next', 'today-clear');
+  await captureAfterText(page, 'Up next', 'today-clear');
   await openTab(page, 'Home');
   await pressButton(page, /^Open plan/);
-  await capture(page, 'Separation date', 'plan-military');
+  await captureAfterText(page, 'Separation date', 'plan-military');
 
   await suspendLongTimers(page);
   const checkbox = page.getByRole('checkbox', { name: plan.steps[0].title });
   await checkbox.click();
-  await capture(page, /: all done$/, 'milestone-phase');
+  await captureAfterText(page, /: all done$/, 'milestone-phase');
   for (const { id } of plan.steps) await user.api.patch(`/steps/${id}`, { data: { done: true } });
   await expect(page.getByRole('progressbar')).toHaveText('100%');
   await checkbox.uncheck();
   await checkbox.check();
-  await capture(page, 'The whole plan is done', 'milestone-plan');
-  await pressButton(page, 'Back');
-  await capture(page, 'Every step is done', 'home-finished');
+  await captureAfterText(page, 'The whole plan is done', 'milestone-plan');
+  // The milestone's suspended timer would keep it over the next screens.
+  await page.reload();
+  await captureAfterText(page, 'Every step is done', 'home-finished');
   await openTab(page, 'Today');
-  await capture(page, 'Every step is done', 'today-finished');
+  await captureAfterText(page, 'Every step is done', 'today-finished');
 });
 
 test('Plans of a case manager', async ({ page }) => {
@@ -212,23 +209,23 @@ test('Plans of a case manager', async ({ page }) => {
   await signIn(page, user);
   await openTab(page, 'Today');
   await pressButton(page, /^Switch plan/);
-  await capture(page, 'plan you pick', 'today-switcher');
+  await captureAfterText(page, 'plan you pick', 'today-switcher');
   await pressButton(page, 'Close');
   await openTab(page, 'Plans');
-  await capture(page, 'For J.D.', 'plans');
+  await captureAfterText(page, 'For J.D.', 'plans');
   await pressButton(page, /^Options for .*M\.T\./);
-  await capture(page, 'Rename', 'plans-menu');
+  await captureAfterText(page, 'Rename', 'plans-menu');
   await pressButton(page, 'Rename');
-  await capture(page, 'Plan name', 'plans-rename');
+  await captureAfterText(page, 'Plan name', 'plans-rename');
   await pressButton(page, 'Close');
   await pressButton(page, /^Options for .*M\.T\./);
   await pressButton(page, 'Delete');
-  await capture(page, 'gone for good', 'plans-delete');
+  await captureAfterText(page, 'gone for good', 'plans-delete');
   await pressButton(page, 'Cancel');
   await pressButton(page, /^Show archived/);
-  await capture(page, 'For R.S.', 'plans-archived');
+  await captureAroundText(page, 'For R.S.', 'plans-archived');
   await pressButton(page, /^Open plan.*R\.S\./);
-  await capture(page, 'This plan is archived', 'plan-archived');
+  await captureAfterText(page, 'This plan is archived', 'plan-archived');
 });
 
 test('unfinished work and the limit', async ({ page }) => {
@@ -236,14 +233,14 @@ test('unfinished work and the limit', async ({ page }) => {
   await generateFailedPlan(user);
   await createDraft(user, { subjectType: 'loved_one' }, 'A.B.');
   await signIn(page, user);
-  await capture(page, "We couldn't make this plan", 'home-failed');
+  await captureAfterText(page, "We couldn't make this plan", 'home-failed');
   await openTab(page, 'Plans');
-  await capture(page, 'Not finished yet', 'plans-unfinished');
+  await captureAfterText(page, 'Not finished yet', 'plans-unfinished');
   await runServerCode(`
 from tests.factories import GenerationLogFactory
 GenerationLogFactory.create_batch(5, user=User.objects.get(pk="${user.id}"))`);
   await page.reload();
-  await capture(page, 'Limit reached', 'home-limit');
+  await captureAroundText(page, 'Limit reached', 'home-limit');
   await openTab(page, 'Plans');
-  await capture(page, 'Limit reached', 'plans-limit');
+  await captureAfterText(page, 'Limit reached', 'plans-limit');
 });

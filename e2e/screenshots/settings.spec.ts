@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createUser } from '../support/api';
 import { setOnline } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureAroundText, captureScreen } from '../support/capture';
 import { openSettings } from '../support/settings';
 import { pressButton } from '../support/interactions';
 
@@ -23,8 +23,7 @@ test('settings', async ({ page }) => {
   await page.route('**/account/export', (route) => route.abort());
   await pressButton(page, /^Download my data/);
   await pressButton(page, 'Download');
-  await expect(page.getByText(/^We couldn't save your data/)).toBeVisible();
-  await captureScreen(page, 'settings-download-error');
+  await captureAroundText(page, /^We couldn't save your data/, 'settings-download-error');
   await setOnline(page, false);
   await captureScreen(page, 'settings-download-offline');
   await page.keyboard.press('Escape');

@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureAfterText } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { pressButton } from '../support/interactions';
 
@@ -14,11 +14,6 @@ async function openHome(page: Page) {
   return { user, plan };
 }
 
-async function captureState(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 const tickTask = (page: Page) => page.getByRole('checkbox', { checked: false }).first().click();
 
 test('edits waiting', async ({ page }) => {
@@ -26,11 +21,11 @@ test('edits waiting', async ({ page }) => {
   await openTab(page, 'Today');
   await page.route(`${API_URL}/tasks/*`, (route) => route.abort());
   await tickTask(page);
-  await captureState(page, 'waiting to send', 'sync-retrying');
+  await captureAfterText(page, 'waiting to send', 'sync-retrying');
 
   await setOnline(page, false);
   await tickTask(page);
-  await captureState(page, 'Offline. 2 changes', 'sync-offline');
+  await captureAfterText(page, 'Offline. 2 changes', 'sync-offline');
 
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -38,7 +33,7 @@ test('edits waiting', async ({ page }) => {
     };
   });
   await tickTask(page);
-  await captureState(page, "can't save changes", 'sync-storage-error');
+  await captureAfterText(page, "can't save changes", 'sync-storage-error');
 });
 
 test('refused notes', async ({ page }) => {
@@ -52,7 +47,7 @@ test('refused notes', async ({ page }) => {
 
   await setOnline(page, true);
 
-  await captureState(page, 'Copy notes', 'sync-refused-notes');
+  await captureAfterText(page, 'Copy notes', 'sync-refused-notes');
 });
 
 test('unreadable edit', async ({ page }) => {
@@ -64,5 +59,5 @@ test('unreadable edit', async ({ page }) => {
 
   await page.reload();
 
-  await captureState(page, "couldn't read a change", 'sync-unreadable');
+  await captureAfterText(page, "couldn't read a change", 'sync-unreadable');
 });

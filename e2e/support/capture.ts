@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from './environment';
@@ -29,7 +29,8 @@ function setFontScale(previewFontScale: number) {
 function createTextScaleRules(scale: number) {
   const cappedSelector =
     '[data-testid="tab-bar"], [data-testid="capped-text"], [role="progressbar"]';
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
+  const textSelector = '[dir="auto"], [dir="auto"] span, input, textarea';
+  const elements = [...document.querySelectorAll<HTMLElement>(textSelector)];
   const rules = elements.map((element, index) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     if (/icon/i.test(fontFamily) || element.closest(cappedSelector)) return '';
@@ -52,8 +53,11 @@ export function suspendLongTimers(page: Page) {
   });
 }
 
-/** Saves screenshots/VARIANT/NAME.png for each variant, and checks WCAG 2.2 AA with axe. */
-export async function captureScreen(page: Page, name: string) {
+/**
+ * Saves screenshots/VARIANT/NAME.png for each variant, and checks WCAG 2.2 AA with axe.
+ * `centeredElement` is scrolled to in each variant, because its offset differs between them.
+ */
+export async function captureScreen(page: Page, name: string, centeredElement?: Locator) {
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
   const devTools = await page.context().newCDPSession(page);
   async function applyVariant(variant: (typeof VARIANTS)[number]) {
@@ -73,6 +77,10 @@ export async function captureScreen(page: Page, name: string) {
             content: await page.evaluate(createTextScaleRules, variant.fontScale),
           });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    if (centeredElement) {
+      await centeredElement.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    }
     await page.screenshot({
       path: join(ROOT_DIRECTORY, 'screenshots', variant.name, `${name}.png`),
     });
@@ -87,4 +95,19 @@ export async function captureScreen(page: Page, name: string) {
   }
   await applyVariant(VARIANTS[0]);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+/** Waits for `text`, and captures the screen at its current scroll offset. */
+export async function captureAfterText(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Waits for `text`, and captures the screen with it centered. */
+export function captureAroundText(page: Page, text: string | RegExp, name: string) {
+  return captureScreen(page, name, getVisibleText(page, text));
 }
