@@ -2,7 +2,12 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { captureAfterText, captureAroundText, captureScreen, suspendLongTimers } from '../support/capture';
+import {
+  captureAfterText,
+  captureAroundText,
+  captureScreen,
+  suspendLongTimers,
+} from '../support/capture';
 import {
   DANVILLE_VIRGINIA,
   getResourceRows,

@@ -10,7 +10,12 @@ import {
 } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
 import { chooseDate, failNextGeneration } from '../support/assessment';
-import { captureAfterText, captureAroundText, captureScreen, suspendLongTimers } from '../support/capture';
+import {
+  captureAfterText,
+  captureAroundText,
+  captureScreen,
+  suspendLongTimers,
+} from '../support/capture';
 import { API_URL } from '../support/environment';
 import { pressButton } from '../support/interactions';
 

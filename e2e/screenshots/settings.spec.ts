@@ -23,7 +23,7 @@ test('settings', async ({ page }) => {
   await page.route('**/account/export', (route) => route.abort());
   await pressButton(page, /^Download my data/);
   await pressButton(page, 'Download');
-  await captureAroundText(page, /^We couldn't save your data/, 'settings-download-error');
+  await captureAroundText(page, /^We couldn't download your data/, 'settings-download-error');
   await setOnline(page, false);
   await captureScreen(page, 'settings-download-offline');
   await page.keyboard.press('Escape');

@@ -88,6 +88,7 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderCurve: 'continuous',
   },
@@ -97,9 +98,16 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  // The touch target overlaps the padding, so that a wrapped action stays close to the message.
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
 }));

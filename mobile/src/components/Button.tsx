@@ -10,6 +10,8 @@ import { ScalePressable } from './ScalePressable';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
+const BORDER_WIDTH = 1.5;
+
 const LABEL_COLORS = {
   primary: 'onAccent',
   secondary: 'primary',
@@ -89,7 +91,12 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   compact: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '100%' },
   primary: { backgroundColor: colors.accent },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.primary },
+  secondary: {
+    paddingVertical: spacing.sm - BORDER_WIDTH,
+    backgroundColor: colors.surface,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.primary,
+  },
   tonal: { backgroundColor: colors.primaryContainer },
   danger: { backgroundColor: colors.error },
   dangerTonal: { backgroundColor: colors.errorContainer },

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/createStyles';
+import { spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
@@ -39,9 +41,15 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const marginBottom = Math.max(useSafeAreaInsets().bottom, spacing.xl);
   if (!isVisible) return null;
   return (
-    <Overlay label={title} placement="center" onClose={onCancel} panelStyle={styles.dialog}>
+    <Overlay
+      label={title}
+      placement="center"
+      onClose={onCancel}
+      panelStyle={[styles.dialog, { marginBottom }]}
+    >
       <KeyboardAwareScrollView contentContainerStyle={styles.content}>
         <Text variant="title">{title}</Text>
         {!!message && <Text color="onSurfaceVariant">{message}</Text>}
@@ -61,7 +69,7 @@ export function ConfirmDialog({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadow, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadow }) => ({
   dialog: {
     ...shadow,
     margin: spacing.xl,

@@ -1,8 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type County, countyValues } from '@/api/generated/schema';
+import { getBottomBarOffset } from '@/hooks/useScreenInsets';
 import { createStyles } from '@/theme/createStyles';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -50,6 +52,7 @@ function CountyList({ value, onSelect, header }: CountyListProps): ReactElement 
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const paddingBottom = getBottomBarOffset(useSafeAreaInsets().bottom);
   const [query, setQuery] = useState('');
   return (
     <>
@@ -62,7 +65,7 @@ function CountyList({ value, onSelect, header }: CountyListProps): ReactElement 
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         stickySectionHeadersEnabled={false}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
         ListHeaderComponent={
           header && !query ? <View style={styles.header}>{header}</View> : undefined
         }
@@ -124,7 +127,7 @@ export function CountyPickerSheet({
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   search: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-  list: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.xl },
   header: { gap: spacing.md, paddingTop: spacing.xs },
   initial: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   row: {

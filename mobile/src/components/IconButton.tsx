@@ -63,7 +63,8 @@ const useStyles = createStyles(({ border, colors, radii, shadow, sizes }) => ({
     justifyContent: 'center',
   },
   outlined: { backgroundColor: colors.surface, ...border },
-  floating: { backgroundColor: colors.surface, ...shadow },
+  // The dark map has the colour of `surface`, and would hide the default border.
+  floating: { backgroundColor: colors.surface, ...shadow, borderColor: colors.outline },
   tonal: { backgroundColor: colors.primaryContainer },
   primary: { backgroundColor: colors.accent },
   plain: {},

@@ -6,7 +6,7 @@ import type { Category, Resource } from '@/api/generated/schema';
 import { formatMiles } from '@/domain/formatMiles';
 import { getSpokenPhone } from '@/domain/phone';
 import { isOutdated } from '@/domain/resources';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/theme/createStyles';
@@ -42,7 +42,7 @@ export function ResourceRow({
   const { t } = useTranslation('directory');
   const styles = useStyles();
   const today = useToday();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const { call } = useOpenLink();
   const { name: contactName, phone } = coordinatedEntry ?? resource;
   const details = [
@@ -68,7 +68,7 @@ export function ResourceRow({
         onPress={() => onPress()}
         style={styles.summary}
       >
-        {!isLargeText && <ResourceTile resource={resource} category={category} />}
+        {!isNarrow && <ResourceTile resource={resource} category={category} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{resource.name}</Text>
           <Text variant="secondary">{details.join(' · ')}</Text>

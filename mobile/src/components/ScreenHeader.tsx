@@ -37,7 +37,7 @@ export function ScreenHeader({
     return (
       <View style={styles.header}>
         <View style={[styles.row, styles.wrappingRow]}>
-          <Text variant="headline" style={styles.largeTitle}>
+          <Text variant="headline" style={styles.title}>
             {title}
           </Text>
           {right && <View style={styles.right}>{right}</View>}
@@ -53,11 +53,13 @@ export function ScreenHeader({
         label={t(`actions.${backIcon}`)}
         onPress={onBack}
       />
-      <View style={styles.titles}>
-        {!!title && <Text variant="heading">{title}</Text>}
-        {subtitleText}
+      <View style={[styles.row, styles.wrappingRow, styles.fill]}>
+        <View style={styles.title}>
+          {!!title && <Text variant="heading">{title}</Text>}
+          {subtitleText}
+        </View>
+        {right && <View style={styles.right}>{right}</View>}
       </View>
-      {right && <View style={styles.right}>{right}</View>}
     </View>
   );
 }
@@ -72,8 +74,8 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   },
   // With large text, the controls move below the title instead of breaking it mid-word.
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.xs },
-  largeTitle: { flexGrow: 1, flexShrink: 1 },
-  titles: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  fill: { flex: 1 },
   right: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -19,7 +19,7 @@ interface SheetProps {
   children: ReactNode;
   /** Fixed actions, which stay above the keyboard. */
   footer?: ReactNode;
-  /** When false, the sheet is full height and `children` fill it with no padding. */
+  /** When false, the sheet is full height and `children` fill it with no padding or safe-area inset. */
   isScrollable?: boolean;
 }
 
@@ -42,7 +42,7 @@ export function Sheet({
       label={title}
       placement="bottom"
       onClose={onClose}
-      panelStyle={[styles.sheet, !isScrollable && styles.fill, { paddingBottom }]}
+      panelStyle={[styles.sheet, !isScrollable && styles.fill]}
     >
       <View style={styles.header}>
         <View style={styles.fill}>
@@ -54,19 +54,23 @@ export function Sheet({
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
       </View>
       {isScrollable ? (
-        <KeyboardAwareScrollView contentContainerStyle={styles.content}>
+        <KeyboardAwareScrollView
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+        >
           {children}
         </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </Overlay>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadow, spacing }) => ({
   sheet: {
+    ...shadow,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
@@ -79,6 +83,17 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     padding: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+  },
 }));

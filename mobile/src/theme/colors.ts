@@ -29,6 +29,8 @@ export const lightColors = {
   backdrop: 'rgba(0, 0, 0, 0.35)',
   /** For illustrations only. */
   sun: '#FFCF5C',
+  /** For illustrations only: objects that must be lighter than a pastel backdrop. */
+  paper: '#FFFFFF',
 };
 
 export type Colors = typeof lightColors;
@@ -61,6 +63,7 @@ export const darkColors: Colors = {
   surfaceDisabled: '#24333F',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   sun: '#F5C452',
+  paper: '#41607C',
 };
 
 /** A fill (`tint`) and the colour of icons and text on it (`ink`). */

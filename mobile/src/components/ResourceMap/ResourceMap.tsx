@@ -13,9 +13,10 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
-import { Spinner } from '../Spinner';
+import { LoadingState } from '../LoadingState';
 import { Text } from '../Text';
 import { useStyles } from './styles';
 
@@ -76,13 +77,18 @@ export function ResourceMap({
           <EmptyState
             title={t('error.title')}
             message={t('error.message')}
-            action={{ label: t('error.showList'), onPress: onShowList }}
+            style={styles.errorState}
           >
-            <Button
-              variant="text"
-              label={t('common:actions.retry')}
-              onPress={() => setStatus('loading')}
-            />
+            <View style={styles.errorActions}>
+              <ButtonRow>
+                <Button
+                  variant="secondary"
+                  label={t('common:actions.retry')}
+                  onPress={() => setStatus('loading')}
+                />
+                <Button label={t('error.showList')} onPress={onShowList} />
+              </ButtonRow>
+            </View>
           </EmptyState>
         </ScrollView>
       </View>
@@ -104,8 +110,8 @@ export function ResourceMap({
         onError={() => setStatus('failed')}
       />
       {status === 'loading' ? (
-        <View style={[styles.overlay, styles.loading, insets]}>
-          <Spinner size="large" label={t('loading')} />
+        <View style={[styles.overlay, insets]}>
+          <LoadingState label={t('loading')} />
         </View>
       ) : (
         <View pointerEvents="box-none" style={[styles.overlay, insets]}>

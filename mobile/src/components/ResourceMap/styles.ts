@@ -3,8 +3,9 @@ import { createStyles } from '@/theme/createStyles';
 export const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
   overlay: { position: 'absolute', left: 0, right: 0, overflow: 'hidden' },
-  loading: { alignItems: 'center', justifyContent: 'center' },
   error: { flexGrow: 1 },
+  errorState: { gap: spacing.md, paddingVertical: spacing.sm },
+  errorActions: { alignSelf: 'stretch' },
   // Where the uncovered area is short, the buttons wrap into a second column.
   controls: {
     flex: 1,

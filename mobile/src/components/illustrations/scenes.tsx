@@ -12,12 +12,12 @@ export function PlanScene(): ReactElement {
       <Backdrop fill={pastels.blue.tint} />
       <Sun x={146} y={38} scale={0.85} />
       <G transform="rotate(-6 100 76)">
-        <Rect x={56} y={22} width={88} height={108} rx={18} fill={colors.surface} />
+        <Rect x={56} y={22} width={88} height={108} rx={18} fill={colors.paper} />
         <Rect x={82} y={15} width={36} height={14} rx={7} fill={colors.accent} />
         {[54, 80, 106].map((y) => (
           <G key={y}>
             <Circle cx={78} cy={y} r={8} fill="none" stroke={colors.accent} strokeWidth={2.5} />
-            <Rect x={94} y={y - 4} width={36} height={8} rx={4} fill={colors.outlineVariant} />
+            <Rect x={94} y={y - 4} width={36} height={8} rx={4} fill={pastels.blue.tint} />
           </G>
         ))}
         <CheckMark x={78} y={54} />
@@ -35,7 +35,7 @@ export function RestScene(): ReactElement {
       <Backdrop fill={pastels.teal.tint} />
       <Sun x={142} y={42} scale={0.9} />
       <Cloud x={128} y={66} scale={0.85} />
-      <Ellipse cx={90} cy={117} rx={42} ry={7} fill={colors.surface} />
+      <Ellipse cx={90} cy={117} rx={42} ry={7} fill={colors.paper} />
       <Path d="M114 80h5a11 11 0 0 1 0 22h-7" stroke={colors.accent} strokeWidth={6} {...stroke} />
       <Path d="M68 70h42q6 0 6 6v20q0 22-22 22h-10q-22 0-22-22v-20q0-6 6-6z" fill={colors.accent} />
       <Path
@@ -57,7 +57,7 @@ export function SearchScene(): ReactElement {
       <Backdrop fill={pastels.lavender.tint} />
       <Sun x={50} y={42} scale={0.7} />
       <G transform="rotate(-5 100 88)">
-        <Rect x={40} y={54} width={120} height={70} rx={18} fill={colors.surface} />
+        <Rect x={40} y={54} width={120} height={70} rx={18} fill={colors.paper} />
         <Path
           d="M60 106c14 0 14-24 28-24s14 22 36 16"
           fill="none"
@@ -72,7 +72,7 @@ export function SearchScene(): ReactElement {
         d="M130 94c-14-16-24-28-24-42a24 24 0 0 1 48 0c0 14-10 26-24 42z"
         fill={colors.accent}
       />
-      <Circle cx={130} cy={52} r={9} fill={colors.surface} />
+      <Circle cx={130} cy={52} r={9} fill={colors.paper} />
     </>
   );
 }

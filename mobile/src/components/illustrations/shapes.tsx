@@ -27,12 +27,12 @@ export function Sun(placement: Placement): ReactElement {
 
 /** The origin is the left end of the base. */
 export function Cloud(placement: Placement): ReactElement {
-  const { colors, dark } = useAppTheme();
+  const { colors } = useAppTheme();
   return (
     <Path
       transform={toTransform(placement)}
       d="M8 0a8 8 0 0 1 0-16h1a13 13 0 0 1 25-2a9 9 0 0 1 3 18z"
-      fill={dark ? colors.outline : colors.surface}
+      fill={colors.paper}
     />
   );
 }

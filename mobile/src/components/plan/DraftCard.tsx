@@ -10,7 +10,14 @@ import { Button } from '../Button';
 import { joinLabels } from '../joinLabels';
 import { TileCard } from './TileCard';
 
-export function DraftCard({ draft, right }: { draft: Draft; right?: ReactNode }): ReactElement {
+interface DraftCardProps {
+  draft: Draft;
+  /** Gives Continue the look of the screen's main button. */
+  isMainAction?: boolean;
+  right?: ReactNode;
+}
+
+export function DraftCard({ draft, isMainAction = false, right }: DraftCardProps): ReactElement {
   const { t } = useTranslation(['plan', 'common']);
   const { pastels } = useAppTheme();
   const navigation = useNavigation();
@@ -26,7 +33,7 @@ export function DraftCard({ draft, right }: { draft: Draft; right?: ReactNode })
     >
       <Button
         isCompact
-        variant="tonal"
+        variant={isMainAction ? 'primary' : 'tonal'}
         label={label}
         aria-label={joinLabels(label, subjectLabel)}
         onPress={() => navigation.navigate('Assessment', { draftId: id })}

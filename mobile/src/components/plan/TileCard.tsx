@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { ColorPair } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 
@@ -32,11 +32,11 @@ export function TileCard({
   style,
 }: TileCardProps): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.row}>
-        {!isLargeText && <IconTile icon={icon} colors={colors} />}
+        {!isNarrow && <IconTile icon={icon} colors={colors} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary">{description}</Text>

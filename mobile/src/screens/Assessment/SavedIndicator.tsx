@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/connectivity';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useStyles } from './styles';
@@ -18,12 +18,12 @@ export function SavedIndicator(): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View testID="capped-text" style={styles.savedIndicator}>
       <Icon name={isOnline ? 'check' : 'wifi-off'} size={16} color={colors.onSurfaceVariant} />
       <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.savedText}>
-        {t(isOnline || isLargeText ? 'saved' : 'savedOffline')}
+        {t(isOnline || isNarrow ? 'saved' : 'savedOffline')}
       </Text>
     </View>
   );

@@ -18,5 +18,5 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
   titleGap: { paddingBottom: spacing.sm },
   stack: { gap: spacing.md },
   option: { flexGrow: 1 },
-  narrowChip: { paddingHorizontal: spacing.xxs },
+  narrowChip: { gap: spacing.xxs, paddingHorizontal: spacing.xxs },
 }));

@@ -10,8 +10,11 @@ import { HelpButton } from '@/components/HelpButton';
 import { Screen } from '@/components/Screen';
 import { Spinner } from '@/components/Spinner';
 
+import { useStyles } from './styles';
+
 export function DeletionPendingScreen(): ReactElement {
   const { t } = useTranslation('settings');
+  const styles = useStyles();
   const account = useAccount();
   const sessionManager = useSessionManager();
   const { isSuccess, isFetching, errorUpdateCount, refetch } = useAccountDeletion();
@@ -45,8 +48,10 @@ export function DeletionPendingScreen(): ReactElement {
         tone="warning"
         title={t('deletion.pendingTitle')}
         message={t('deletion.pendingMessage')}
-      />
-      <Banner message={t('deletion.pendingAdvice')} />
+        style={styles.state}
+      >
+        <Banner message={t('deletion.pendingAdvice')} style={styles.advice} />
+      </EmptyState>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { DirectoryList } from './DirectoryList';
 import { DirectoryMap } from './DirectoryMap';
@@ -17,6 +18,7 @@ const VIEWS = ['list', 'map'] as const;
 export function CountyDirectory(props: Omit<Directory, 'query'>): ReactElement {
   const { t } = useTranslation('directory');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const query = useDirectoryResults(props.county, props.filters, props.selection.position);
   const directory = { ...props, query };
@@ -32,7 +34,7 @@ export function CountyDirectory(props: Omit<Directory, 'query'>): ReactElement {
             options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
             value={view}
             onChange={setView}
-            style={styles.viewControl}
+            style={isLargeText ? styles.wideViewControl : styles.viewControl}
           />
         </WrapRow>
       }

@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '@/api/resources/useResourceSearch';
 import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { CategoryChips, ChipScroller, CountyAndVeteranChips } from './FilterChips';
@@ -18,6 +19,7 @@ export function DirectoryList({ directory }: { directory: Directory }): ReactEle
   const { t } = useTranslation('directory');
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { filters, onChangeFilters, query, selection } = directory;
 
@@ -31,7 +33,7 @@ export function DirectoryList({ directory }: { directory: Directory }): ReactEle
     <>
       <SearchField
         label={t('search.label')}
-        placeholder={t('search.placeholder')}
+        placeholder={isLargeText ? undefined : t('search.placeholder')}
         value={filters.text}
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={(text) => onChangeFilters({ text })}
@@ -46,12 +48,12 @@ export function DirectoryList({ directory }: { directory: Directory }): ReactEle
       </View>
       <Notices directory={directory} />
       {!!query.results?.primary.length && (
-        <View style={styles.countRow}>
+        <View style={[styles.countRow, isLargeText && styles.wrappingCountRow]}>
           <ResultCount
             directory={directory}
             variant="label"
             color="onSurfaceVariant"
-            style={styles.fill}
+            style={styles.count}
           />
           {!selection.position && selection.location.status === 'idle' && (
             <Button
@@ -59,7 +61,6 @@ export function DirectoryList({ directory }: { directory: Directory }): ReactEle
               variant="text"
               label={t('location.showDistances')}
               onPress={selection.locate}
-              style={styles.distanceButton}
             />
           )}
         </View>

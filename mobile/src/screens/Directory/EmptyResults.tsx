@@ -11,6 +11,7 @@ import { CallReferralButton } from '@/components/ReferralCard';
 import { Text } from '@/components/Text';
 import { NO_FILTERS } from '@/domain/directoryResults';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { useStyles } from './styles';
 import type { Directory } from './types';
@@ -19,13 +20,14 @@ import type { Directory } from './types';
 export function EmptyResults({ directory }: { directory: Directory }): ReactElement {
   const { t } = useTranslation('directory');
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { county, onChangeFilters, query } = directory;
   const title = query.isSearch ? t('results.noMatchTitle') : t('results.emptyTitle', { county });
   useAnnouncement(title);
   return (
     <Card style={styles.emptyCard}>
       <View style={styles.emptySummary}>
-        <IconTile icon="map-search-outline" />
+        {!isNarrow && <IconTile icon="map-search-outline" />}
         <View aria-live="polite" style={styles.fill}>
           <Text variant="heading">{title}</Text>
           <Text variant="secondary">

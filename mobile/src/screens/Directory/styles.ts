@@ -4,6 +4,7 @@ export const useStyles = createStyles(({ colors, radii, shadow, sizes, spacing }
   fill: { flex: 1 },
   titleRow: { justifyContent: 'space-between', paddingVertical: spacing.sm },
   viewControl: { width: 152 },
+  wideViewControl: { width: '100%' },
   list: { paddingHorizontal: spacing.lg },
   listHeader: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   item: { paddingBottom: spacing.sm + spacing.xxs },
@@ -17,7 +18,9 @@ export const useStyles = createStyles(({ colors, radii, shadow, sizes, spacing }
     marginVertical: -spacing.xs,
     paddingLeft: spacing.xs,
   },
-  distanceButton: { maxWidth: '55%' },
+  wrappingCountRow: { flexWrap: 'wrap' },
+  count: { flexGrow: 1, flexShrink: 1 },
+  loadError: { gap: spacing.md, marginTop: spacing.xs, marginBottom: spacing.md },
   sheetToggle: { alignSelf: 'flex-start' },
   groupHeader: {
     flexDirection: 'row',

@@ -58,18 +58,19 @@ export function GeneratingScreen({
           message={t(isDelayed ? 'generating.delayedStatus' : 'generating.status')}
           style={styles.state}
         >
-          <StageList currentStage={state.status === 'running' ? state.stage : 'scheduling'} />
-          {!isDelayed ? (
-            <Text variant="secondary" align="center">
-              {t('generating.leaveHint')}
-            </Text>
-          ) : (
+          {isDelayed && (
             <Banner
               tone="warning"
               icon={isOnline ? 'cloud-sync-outline' : 'wifi-off'}
               message={t(isOnline ? 'generating.pollFailed' : 'generating.offline')}
               style={styles.fullWidth}
             />
+          )}
+          <StageList currentStage={state.status === 'running' ? state.stage : 'scheduling'} />
+          {!isDelayed && (
+            <Text variant="secondary" align="center">
+              {t('generating.leaveHint')}
+            </Text>
           )}
         </EmptyState>
       </Screen>

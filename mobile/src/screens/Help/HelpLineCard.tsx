@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
 import type { HelpLine } from '@/domain/helpLines';
 import { getSpokenPhone } from '@/domain/phone';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { PastelName } from '@/theme/colors';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -29,6 +30,7 @@ export function HelpLineCard({ line }: { line: HelpLine }): ReactElement {
   const { t } = useTranslation('help');
   const { colors, pastels } = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const links = useOpenLink();
   const { key, phone, textNumber } = line;
   const { icon, pastel } = APPEARANCES[key];
@@ -37,10 +39,12 @@ export function HelpLineCard({ line }: { line: HelpLine }): ReactElement {
   return (
     <Card style={[styles.card, isEmergency && styles.emergencyCard]}>
       <View style={styles.row}>
-        <IconTile
-          icon={icon}
-          colors={pastel ? pastels[pastel] : { tint: colors.surface, ink: colors.error }}
-        />
+        {!isLargeText && (
+          <IconTile
+            icon={icon}
+            colors={pastel ? pastels[pastel] : { tint: colors.surface, ink: colors.error }}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="bodyStrong" isHeading>
             {name}

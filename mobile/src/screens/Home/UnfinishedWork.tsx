@@ -28,7 +28,7 @@ export function UnfinishedWork({
     newestPlan && isUnfinished(newestPlan) ? (
       <UnfinishedPlanCard plan={newestPlan} hasHelpButton={false} />
     ) : (
-      draft && <DraftCard draft={draft} />
+      draft && <DraftCard draft={draft} isMainAction={hasNoActivePlan} />
     );
   if (!card) return hasNoActivePlan ? <NoPlanCard /> : null;
   return (

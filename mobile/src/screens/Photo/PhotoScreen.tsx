@@ -7,9 +7,9 @@ import { useStepPhotos } from '@/api/photos/useStepPhotos';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
+import { LoadingState } from '@/components/LoadingState';
 import { UploadFailureBanner } from '@/components/photos/UploadFailureBanner';
 import { Screen } from '@/components/Screen';
-import { Spinner } from '@/components/Spinner';
 import type { Photo } from '@/domain/photos';
 import type { StackScreenProps } from '@/navigation/routes';
 
@@ -19,15 +19,10 @@ import { ZoomableImage } from './ZoomableImage';
 
 function PhotoViewer({ photo, label }: { photo: Photo; label: string }): ReactElement {
   const { t } = useTranslation('photos');
-  const styles = useStyles();
   const { data: uri, error, refetch } = usePhotoUri(photo);
   if (uri) return <ZoomableImage uri={uri} label={label} />;
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-  return (
-    <View style={styles.centered}>
-      <Spinner size="large" label={t('loading')} />
-    </View>
-  );
+  return <LoadingState label={t('loading')} />;
 }
 
 export function PhotoScreen({ navigation, route }: StackScreenProps<'Photo'>): ReactElement {

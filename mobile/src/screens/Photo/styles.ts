@@ -4,7 +4,6 @@ export const useStyles = createStyles(({ colors, spacing }) => ({
   banner: { marginBottom: spacing.sm },
   viewer: { flex: 1, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
   fill: { flex: 1 },
-  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   zoomButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
   pager: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xxl },
 }));

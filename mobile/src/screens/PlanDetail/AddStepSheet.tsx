@@ -12,6 +12,7 @@ import { Button } from '@/components/Button';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { DateField } from '@/components/DateField';
 import { Field } from '@/components/Field';
+import { FieldError } from '@/components/FieldError';
 import { FormTextField } from '@/components/FormTextField';
 import { OptionGrid } from '@/components/OptionGrid';
 import { RequestBanner } from '@/components/plan/RequestBanner';
@@ -94,7 +95,9 @@ export function AddStepSheet({
         control={control}
         name="category"
         render={({ field, fieldState }) => (
-          <Field label={t('addStep.category')} error={fieldState.error?.message}>
+          <Field label={t('addStep.category')}>
+            {/* Below the options, the error would be out of view on a small phone. */}
+            {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
             <OptionGrid role="radiogroup" label={t('addStep.category')}>
               {categoryValues.map((category) => (
                 <ChoiceChip

@@ -46,6 +46,7 @@ export function SectionChips({
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}
         contentContainerStyle={styles.chips}
       >
         {sections.map(({ key, steps }) => (

@@ -2,7 +2,12 @@ import { createStyles } from '@/theme/createStyles';
 
 export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   fill: { flex: 1 },
-  toolbar: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   toolbarActions: { flex: 1, justifyContent: 'flex-end' },
   toolbarButton: { gap: spacing.xs, paddingHorizontal: spacing.md + spacing.xxs },
 
@@ -22,12 +27,17 @@ export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   chipBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingRight: spacing.lg,
     backgroundColor: colors.background,
   },
-  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
+  // The scroller ends under the centre of the round button, which covers its straight edge.
+  chipScroller: { marginRight: -sizes.touchTarget / 2 },
+  chips: {
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: sizes.touchTarget / 2 + spacing.sm,
+  },
   heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 
   stepCard: {

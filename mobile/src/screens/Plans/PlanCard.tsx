@@ -15,6 +15,7 @@ import { usePlanOverview } from '@/components/plan/usePlanOverview';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { type CalendarDate, formatShortDate, toCalendarDate } from '@/domain/calendarDate';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getPastelForId } from '@/theme/colors';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -36,6 +37,7 @@ export const PlanCard = memo(function PlanCard({
   const { t } = useTranslation(['plans', 'plan', 'common']);
   const { colors, pastels } = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { overdueText, nextDueText } = usePlanOverview(plan, today);
   const status = getDisplayedStatus(plan, isActive);
@@ -61,18 +63,20 @@ export const PlanCard = memo(function PlanCard({
         onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
         style={styles.card}
       >
-        <View style={styles.cornerClip}>
-          <IconTile
-            icon={plan.subjectLabel ? 'account-outline' : 'stairs-up'}
-            size={CORNER_TILE_SIZE}
-            colors={{ tint: colors.surface, ink: pastel.ink }}
-            style={styles.cornerTile}
-          />
-        </View>
+        {!isLargeText && (
+          <View style={styles.cornerClip}>
+            <IconTile
+              icon={plan.subjectLabel ? 'account-outline' : 'stairs-up'}
+              size={CORNER_TILE_SIZE}
+              colors={{ tint: colors.surface, ink: pastel.ink }}
+              style={styles.cornerTile}
+            />
+          </View>
+        )}
         <View style={styles.titles}>
           <PlanTitle title={plan.title} status={status} />
         </View>
-        <View style={styles.details}>
+        <View style={[styles.details, !isLargeText && styles.besideCornerTile]}>
           <PlanDetailLines lines={lines} overdueText={shownOverdueText} ruleColor={pastel.ink} />
           <View style={styles.progress}>
             <ProgressBar percent={plan.percentDone} style={styles.progressBar} />

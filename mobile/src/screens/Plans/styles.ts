@@ -13,7 +13,8 @@ export const useStyles = createStyles(({ radii, sizes, spacing }) => ({
 
   card: { minHeight: 160, gap: spacing.md },
   titles: { marginRight: sizes.touchTarget - spacing.lg },
-  details: { gap: spacing.md, marginRight: CORNER_TILE_SIZE - spacing.lg },
+  details: { gap: spacing.md },
+  besideCornerTile: { marginRight: CORNER_TILE_SIZE - spacing.lg },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   progressBar: { flex: 1 },
   menuButton: { position: 'absolute', top: spacing.sm, right: spacing.md },

@@ -12,6 +12,7 @@ import { ScalePressable } from '@/components/ScalePressable';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { groupStepsBySection } from '@/domain/planSections';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useStyles } from './styles';
@@ -32,6 +33,7 @@ function StepChoice({
   const { t } = useTranslation('directory');
   const { colors } = useAppTheme();
   const rowStyles = useRowStyles();
+  const isLargeText = useIsLargeText();
   const isAdded = step.resourceIds.includes(resource.id);
   const isFull = step.resourceIds.length >= MAX_STEP_RESOURCE_COUNT;
   const note = isAdded
@@ -46,7 +48,7 @@ function StepChoice({
       onPress={() => onSelect(step)}
       style={rowStyles.row}
     >
-      <CategoryTile category={step.category} size={40} />
+      {!isLargeText && <CategoryTile category={step.category} size={40} />}
       <View style={rowStyles.texts}>
         <Text variant="bodyStrong">{step.title}</Text>
         {note && <Text variant="secondary">{note}</Text>}

@@ -113,7 +113,7 @@ describe('data download', () => {
 
     await downloadData(services);
 
-    expect(await screen.findByText(/^We couldn't save your data/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^We couldn't download your data/)).toBeOnTheScreen();
   });
 });
 

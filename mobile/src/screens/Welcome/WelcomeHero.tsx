@@ -30,7 +30,7 @@ export function WelcomeHero(): ReactElement {
         <View key={category} style={styles.stepColumn}>
           <IconTile
             icon={categoryIcons[category]}
-            colors={{ tint: colors.surface, ink: categories[category].ink }}
+            colors={{ tint: colors.paper, ink: categories[category].ink }}
             style={{ transform: [{ rotate: index % 2 === 0 ? '-7deg' : '6deg' }] }}
           />
           <View style={[styles.step, { height: STEP_HEIGHT * (index + 1) }]} />

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { CredentialsForm } from './CredentialsForm';
@@ -24,6 +25,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
+  const isNarrow = useIsNarrowLayout();
   const session = useSessionState();
   const hasExpired = session.status === 'signedOut' && session.hasExpired;
   const deletion = session.status === 'signedOut' ? session.deletion : undefined;
@@ -31,7 +33,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
     <Screen margin="wide">
       <View style={styles.introduction}>
         <WrapRow style={styles.titleRow}>
-          <Text variant="display">{t('common:appName')}</Text>
+          <Text variant={isNarrow ? 'headline' : 'display'}>{t('common:appName')}</Text>
           <HelpButton isCompact />
         </WrapRow>
         <Text color="onSurfaceVariant">{t('promise')}</Text>

@@ -2,7 +2,7 @@ import { createStyles } from '@/theme/createStyles';
 
 export const useStyles = createStyles(({ colors, pastels, radii, spacing }) => ({
   introduction: { gap: spacing.sm, paddingTop: spacing.sm },
-  titleRow: { justifyContent: 'space-between', columnGap: 0 },
+  titleRow: { justifyContent: 'space-between' },
   hero: {
     height: 188,
     flexDirection: 'row',
