@@ -48,6 +48,13 @@ test('refused notes', async ({ page }) => {
   await setOnline(page, true);
 
   await captureAfterText(page, 'Copy notes', 'sync-refused-notes');
+
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.getByRole('button', { name: 'Back' }).last().click();
+  await page.getByRole('button', { name: 'Back' }).last().click();
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Sign out/);
+  await captureAfterText(page, 'To copy them first', 'settings-sign-out-refused-notes');
 });
 
 test('unreadable edit', async ({ page }) => {

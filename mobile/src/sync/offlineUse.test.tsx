@@ -134,4 +134,15 @@ describe('notes on a step that was deleted elsewhere', () => {
 
     expect(await screen.findByText('Ask for bed 4')).toBeOnTheScreen();
   });
+
+  test('make sign-out ask first if the notice is closed without OK', async () => {
+    await showRefusalNotice();
+    await press('button', 'Close');
+    await press('button', 'Back');
+    await press('tab', 'Settings');
+
+    await press('button', /^Sign out/);
+
+    expect(screen.getByText(/^Notes that couldn't be saved/)).toBeOnTheScreen();
+  });
 });

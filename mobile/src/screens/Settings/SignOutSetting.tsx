@@ -6,15 +6,21 @@ import { useSessionManager } from '@/auth/SessionContext';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { InfoRow } from '@/components/InfoList';
 import { usePendingEditCount } from '@/sync/usePendingEditCount';
+import { useQueueState } from '@/sync/useQueueState';
 
 export function SignOutSetting(): ReactElement {
   const { t } = useTranslation('settings');
   const sessionManager = useSessionManager();
   const pendingEditCount = usePendingEditCount() + useUnsentPhotoCount();
+  const hasRefusedEdits = useQueueState(({ refusedEdits }) => refusedEdits.length > 0);
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = () => void sessionManager.signOut();
   // The queue may empty while the dialog is open.
-  const hasPendingEdits = pendingEditCount > 0;
+  const warnings = [
+    pendingEditCount > 0 && t('signOut.unsentMessage', { count: pendingEditCount }),
+    hasRefusedEdits && t('signOut.refusedMessage'),
+  ].filter(Boolean);
+  const hasUnsentData = warnings.length > 0;
 
   return (
     <>
@@ -22,15 +28,15 @@ export function SignOutSetting(): ReactElement {
         icon="logout"
         title={t('signOut.title')}
         description={t('signOut.description')}
-        onPress={hasPendingEdits ? () => setIsConfirming(true) : signOut}
+        onPress={hasUnsentData ? () => setIsConfirming(true) : signOut}
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        title={t(hasPendingEdits ? 'signOut.unsentTitle' : 'signOut.sentTitle')}
-        message={hasPendingEdits ? t('signOut.unsentMessage', { count: pendingEditCount }) : ''}
-        confirmLabel={t(hasPendingEdits ? 'signOut.confirm' : 'signOut.title')}
+        title={t(hasUnsentData ? 'signOut.unsentTitle' : 'signOut.sentTitle')}
+        message={warnings.join(' ')}
+        confirmLabel={t(hasUnsentData ? 'signOut.confirm' : 'signOut.title')}
         cancelLabel={t('signOut.cancel')}
-        isDestructive={hasPendingEdits}
+        isDestructive={hasUnsentData}
         onConfirm={signOut}
         onCancel={() => setIsConfirming(false)}
       />
