@@ -98,6 +98,7 @@ test('outside North Carolina, no county and loading', async ({ page }) => {
 test('resource detail', async ({ page }) => {
   await grantLocation(page, RALEIGH);
   const user = await createUser({ role: 'self', county: 'Wake' });
+  await generatePlan(user, { subjectType: 'loved_one' }, 'A.B.');
   await generatePlan(user);
   await signIn(page, user);
   await openTab(page, 'Directory');

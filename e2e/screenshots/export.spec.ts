@@ -56,14 +56,15 @@ test('Export of a long plan', async ({ page }) => {
   await page.getByRole('button', { name: 'Done', exact: true }).click();
   await savePdf(page, 'long-plan-without-recovery');
 
+  await setOnline(page, false);
+  await expect(page.getByText('You need a connection to download or share.')).toBeVisible();
+  await captureScreen(page, 'export-offline');
+
+  await setOnline(page, true);
   await page.evaluate(() => Object.assign(window, { open: () => null }));
   await page.getByRole('button', { name: 'Download', exact: true }).click();
   await expect(page.getByText("We couldn't save the PDF")).toBeVisible();
   await captureScreen(page, 'export-error');
-
-  await setOnline(page, false);
-  await expect(page.getByText('You need a connection to download or share.')).toBeVisible();
-  await captureScreen(page, 'export-offline');
 });
 
 test('PDF of a short plan with a note', async ({ page }) => {

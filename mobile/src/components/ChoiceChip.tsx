@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.outline,

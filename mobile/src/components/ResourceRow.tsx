@@ -66,7 +66,7 @@ export function ResourceRow({
         scale="row"
         aria-label={joinLabels(resource.name, ...details, note, ...tags.map(({ label }) => label))}
         onPress={() => onPress()}
-        style={styles.summary}
+        style={[styles.summary, isNarrow && styles.summaryWithoutTile]}
       >
         {!isNarrow && <ResourceTile resource={resource} category={category} />}
         <View style={styles.texts}>
@@ -102,6 +102,7 @@ export function ResourceRow({
 const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, padding: 0 },
   summary: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  summaryWithoutTile: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   texts: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
   tags: { gap: spacing.xs, paddingTop: spacing.xs },
   callButton: { marginVertical: spacing.md, marginRight: spacing.md },

@@ -10,6 +10,7 @@ import { getCountyBounds } from '@/domain/countyOutlines';
 import type { Coordinates } from '@/domain/distance';
 import { darkMapColors, lightMapColors } from '@/theme/mapColors';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { Button } from '../Button';
@@ -47,6 +48,7 @@ export function ResourceMap({
   const { MapView } = useDevice();
   const { dark } = useAppTheme();
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const [status, setStatus] = useState<'loading' | 'rendered' | 'failed'>('loading');
   const cameraRef = useRef<MapCamera>(null);
@@ -76,7 +78,7 @@ export function ResourceMap({
         <ScrollView style={[styles.overlay, insets]} contentContainerStyle={styles.error}>
           <EmptyState
             title={t('error.title')}
-            message={t('error.message')}
+            message={isLargeText ? undefined : t('error.message')}
             style={styles.errorState}
           >
             <View style={styles.errorActions}>

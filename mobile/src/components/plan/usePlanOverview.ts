@@ -15,9 +15,11 @@ export function usePlanOverview(plan: PlanListItem, today: CalendarDate): PlanOv
   const { overdueCount, nextDueDate } = summarizeDueDates(plan, today);
   const doneCount = plan.stepCount - plan.openStepDueDates.length;
   const nextDueKey = nextDueDate === today ? 'nextDueToday' : 'nextDue';
+  // No-break spaces keep the date on one line beside the progress ring.
+  const date = nextDueDate && formatShortDate(nextDueDate, today).replace(/ /g, '\u00a0');
   return {
     stepsDoneText: t('stepsDone', { doneCount, count: plan.stepCount }),
     overdueText: overdueCount > 0 ? t('overdueSteps', { count: overdueCount }) : null,
-    nextDueText: nextDueDate ? t(nextDueKey, { date: formatShortDate(nextDueDate, today) }) : null,
+    nextDueText: date ? t(nextDueKey, { date }) : null,
   };
 }

@@ -61,6 +61,7 @@ export function DirectoryList({ directory }: { directory: Directory }): ReactEle
               variant="text"
               label={t('location.showDistances')}
               onPress={selection.locate}
+              style={isLargeText && styles.wrappedDistanceButton}
             />
           )}
         </View>

@@ -19,6 +19,7 @@ export const useStyles = createStyles(({ colors, radii, shadow, sizes, spacing }
     paddingLeft: spacing.xs,
   },
   wrappingCountRow: { flexWrap: 'wrap' },
+  wrappedDistanceButton: { paddingHorizontal: 0 },
   count: { flexGrow: 1, flexShrink: 1 },
   loadError: { gap: spacing.md, marginTop: spacing.xs, marginBottom: spacing.md },
   sheetToggle: { alignSelf: 'flex-start' },

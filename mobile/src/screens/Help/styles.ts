@@ -6,7 +6,7 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   button: { flexGrow: 1, maxWidth: '100%' },
-  overdoseStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  overdoseStep: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   stepNumber: {
     minWidth: 28,
     alignItems: 'center',

@@ -65,7 +65,7 @@ export function PlanSummary({ plan, today }: { plan: Plan; today: CalendarDate }
       <SyncStatus />
       <StatusBanner plan={plan} />
       <PastelCard colors={pastel} style={styles.summaryCard}>
-        <RingRow percent={plan.percentDone} ringSize={76}>
+        <RingRow percent={plan.percentDone} isCompact>
           <Text variant="title">{plan.title}</Text>
           <PlanDetailLines
             lines={[subtitle, stepsDoneText]}

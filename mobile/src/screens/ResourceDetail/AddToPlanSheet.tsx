@@ -11,10 +11,11 @@ import { Button } from '@/components/Button';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { OptionGrid } from '@/components/OptionGrid';
+import { formatPlanName } from '@/components/plan/formatPlanName';
 import { Sheet } from '@/components/Sheet';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useToast } from '@/components/Toast';
-import { WrapRow } from '@/components/WrapRow';
 import { getLinkedResources } from '@/domain/planSections';
 
 import { ReplacementChoices } from './ReplacementChoices';
@@ -115,18 +116,17 @@ export function AddToPlanSheet({ resource, onClose }: AddToPlanSheetProps): Reac
       onClose={onClose}
     >
       {readyPlans.length > 1 && (
-        <WrapRow role="radiogroup" aria-label={t('addToPlan.plans')}>
-          {readyPlans.map(({ id, title, subjectLabel }) => (
+        <OptionGrid role="radiogroup" label={t('addToPlan.plans')} columnCount={1}>
+          {readyPlans.map((readyPlan) => (
             <ChoiceChip
-              key={id}
+              key={readyPlan.id}
               role="radio"
-              label={title}
-              description={subjectLabel ?? undefined}
-              isSelected={id === planId}
-              onPress={() => setChosenPlanId(id)}
+              label={formatPlanName(readyPlan)}
+              isSelected={readyPlan.id === planId}
+              onPress={() => setChosenPlanId(readyPlan.id)}
             />
           ))}
-        </WrapRow>
+        </OptionGrid>
       )}
       {renderSteps()}
     </Sheet>

@@ -22,6 +22,8 @@ export function SourceSection({
   const styles = useStyles();
   const { openWebsite } = useOpenLink();
   if (!sourceUrl) return null;
+  const hostname = new URL(sourceUrl).hostname.replace(/^www\./, '');
+  const reviewedText = reviewedOn && t('source.reviewed', { date: formatLongDate(reviewedOn) });
   return (
     <View style={styles.section}>
       <SectionHeader title={t('source.title')} />
@@ -29,10 +31,8 @@ export function SourceSection({
         <InfoRow
           icon="book-open-outline"
           trailingIcon="open-in-new"
-          title={new URL(sourceUrl).hostname.replace(/^www\./, '')}
-          description={
-            reviewedOn ? t('source.reviewed', { date: formatLongDate(reviewedOn) }) : undefined
-          }
+          title={t('source.open')}
+          description={[hostname, reviewedText].filter(Boolean).join('\n')}
           onPress={() => openWebsite(sourceUrl)}
         />
       </RowGroup>

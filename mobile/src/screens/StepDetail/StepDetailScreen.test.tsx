@@ -124,7 +124,7 @@ test('shows the mark, the source and the review date', async () => {
 
   expect(screen.getByText('Safety')).toBeOnTheScreen();
   expect(
-    screen.getByRole('button', { name: 'example.org, Last reviewed January 5, 2027' }),
+    screen.getByRole('button', { name: /example\.org\sLast reviewed January 5, 2027$/ }),
   ).toBeOnTheScreen();
 });
 

@@ -15,6 +15,7 @@ import { WrapRow } from '@/components/WrapRow';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { splitParagraphs } from '@/domain/planSections';
 import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { useStyles } from './styles';
@@ -42,6 +43,7 @@ export function StepHeader({ plan, step, today }: StepSectionProps): ReactElemen
   const { t } = useTranslation(['step', 'common']);
   const { categories, colors } = useAppTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const setDone = useSetDone(plan);
   // A double tap on the step's card would tick the step, which hides its tasks from Today.
   const [isDoneLocked] = useDoubleTapLock(true);
@@ -49,10 +51,12 @@ export function StepHeader({ plan, step, today }: StepSectionProps): ReactElemen
   return (
     <PastelCard colors={pastel} style={styles.headerCard}>
       <View style={styles.categoryRow}>
-        <IconTile
-          icon={categoryIcons[step.category]}
-          colors={{ tint: colors.surface, ink: pastel.ink }}
-        />
+        {!isNarrow && (
+          <IconTile
+            icon={categoryIcons[step.category]}
+            colors={{ tint: colors.surface, ink: pastel.ink }}
+          />
+        )}
         <View style={styles.categoryTexts}>
           <Text variant="label" style={{ color: pastel.ink }}>
             {t(`common:categories.${step.category}.long`)}

@@ -9,6 +9,7 @@ import { useEditProfile } from '@/api/profile/useEditProfile';
 import { ChoiceCard } from '@/components/ChoiceCard';
 import { FilterChip } from '@/components/FilterChip';
 import { joinLabels } from '@/components/joinLabels';
+import { formatPlanName } from '@/components/plan/formatPlanName';
 import { usePlanOverview } from '@/components/plan/usePlanOverview';
 import { Sheet } from '@/components/Sheet';
 import { useToday } from '@/hooks/useToday';
@@ -19,10 +20,6 @@ import { useStyles } from './styles';
 
 /** A virtualized list needs a full-height sheet, which a few plans would leave mostly empty. */
 const MAX_UNVIRTUALIZED_COUNT = 8;
-
-function formatPlanName({ subjectLabel, title }: PlanListItem): string {
-  return subjectLabel ? `${subjectLabel} · ${title}` : title;
-}
 
 interface PlanChoiceProps {
   plan: PlanListItem;

@@ -103,10 +103,10 @@ describe('finishing a step', () => {
     await press('checkbox', 'Call');
 
     expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
-    expect(screen.getByRole('status')).toHaveTextContent(/Step done1 of 2 steps are done/);
+    expect(screen.getByRole('status')).toHaveTextContent(/Step done1 of 2 steps done/);
     if (Platform.OS === 'ios') {
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-        'Step done, 1 of 2 steps are done.',
+        'Step done, 1 of 2 steps done.',
       );
     }
   });
