@@ -8,10 +8,7 @@ from django.db import models
 from core.categories import Category
 from core.constraints import build_choice_constraint
 from core.counties import COUNTIES
-from core.lookups import InArray
 from directory.resource_types import get_resource_type_choices
-
-models.UUIDField.register_lookup(InArray)
 
 SEARCH_CONFIG = "english"
 SEARCHED_FIELDS = ("name", "city", "zip", "description", "eligibility")

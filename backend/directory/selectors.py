@@ -91,7 +91,7 @@ _ROWS_BY_KEY = Resource.objects.order_by("key").values(*JSON_COLUMNS)
 
 def get_resources_json(*, resource_ids: Iterable[UUID | str]) -> list[ResourceJson]:
     """Return the resources ordered by key, inactive ones included. Unknown ids are omitted."""
-    return [format_resource(row) for row in _ROWS_BY_KEY.filter(id__in_array=resource_ids)]
+    return [format_resource(row) for row in _ROWS_BY_KEY.filter(id__in=set(resource_ids))]
 
 
 def build_service_area_filter(*, county: str) -> Q:
