@@ -1,6 +1,4 @@
 from django.http import StreamingHttpResponse
-from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -42,8 +40,6 @@ class AccountApi(APIView):
         return Response(AccountDeletionSerializer({"deleted": True}).data)
 
 
-# compress_json skips streams.
-@method_decorator(gzip_page, name="dispatch")
 class AccountExportApi(APIView):
     throttle_classes = (AccountExportThrottle,)
 

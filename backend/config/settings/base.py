@@ -34,7 +34,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
-    "core.compression.compress_json",
+    "django.middleware.gzip.GZipMiddleware",
     "core.middleware.add_response_headers",
     "core.middleware.limit_request_body",
     # Listed after add_response_headers: it sets no ETag on a response already marked no-store.
