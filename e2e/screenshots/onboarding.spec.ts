@@ -2,7 +2,12 @@ import { expect, test } from '@playwright/test';
 
 import { createEmail, createUser, PASSWORD, runServerCode } from '../support/api';
 import { openApp, setOnline, signIn } from '../support/app';
-import { captureAroundText, captureScreen } from '../support/capture';
+import {
+  captureAfterText,
+  captureAroundText,
+  captureScreen,
+  suspendLongTimers,
+} from '../support/capture';
 import { API_URL } from '../support/environment';
 import { pressButton } from '../support/interactions';
 
@@ -75,9 +80,10 @@ test('password reset', async ({ page }) => {
   await page.getByLabel('Code', { exact: true }).fill('00000000');
   await page.getByLabel('New password').fill(PASSWORD);
   await pressButton(page, 'Save and sign in');
-  await expect(page.getByText('That code is wrong')).toBeVisible();
+  await captureAfterText(page, 'That code is wrong', 'reset-code');
+  await suspendLongTimers(page);
   await pressButton(page, 'Send a new code');
-  await captureScreen(page, 'reset-code');
+  await captureAfterText(page, 'We sent a new code', 'reset-code-resent');
 });
 
 test('Get help now', async ({ page }) => {

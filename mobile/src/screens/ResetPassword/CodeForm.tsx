@@ -21,7 +21,7 @@ interface CodeFormProps {
   onSignInFailed: () => void;
 }
 
-function ResendButton({ email }: { email: string }): ReactElement {
+function ResendButton({ email, onSent }: { email: string; onSent: () => void }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { requestResetCode } = useAuthRequests();
   const { showToast } = useToast();
@@ -30,7 +30,10 @@ function ResendButton({ email }: { email: string }): ReactElement {
   async function resendCode(): Promise<void> {
     setIsSending(true);
     const message = await requestResetCode(email).then(
-      () => t('reset.resent'),
+      () => {
+        onSent();
+        return t('reset.resent');
+      },
       (error) => t(`common:errors.${getErrorKind(error)}.title`),
     );
     setIsSending(false);
@@ -93,7 +96,7 @@ export function CodeForm({ email, onSignInFailed }: CodeFormProps): ReactElement
       />
       {requestError !== null && <ErrorBanner error={requestError} onRetry={submitForm} />}
       <Button label={t('reset.submit')} isBusy={isSubmitting} onPress={submitForm} />
-      <ResendButton email={email} />
+      <ResendButton email={email} onSent={() => form.resetField('code')} />
     </>
   );
 }

@@ -158,6 +158,20 @@ describe('password reset', () => {
     expect(await screen.findByText(/^That code is wrong/)).toBeOnTheScreen();
   });
 
+  test('a new code clears the refused one and its error', async () => {
+    services.server.handle('POST /auth/reset-confirm', () =>
+      createErrorResponse(400, 'invalid_code'),
+    );
+    await submitCode('00000000');
+    await screen.findByText(/^That code is wrong/);
+
+    await press('button', 'Send a new code');
+
+    await screen.findByText(/^We sent a new code/);
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+    expect(screen.queryByText(/^That code is wrong/)).toBeNull();
+  });
+
   test('a failed sign-in after the reset returns to Welcome', async () => {
     services.server.handle('POST /auth/signin', () => createErrorResponse(503, 'unavailable'));
 
