@@ -7,6 +7,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon, type IconName } from '@/components/Icon';
 import { SlidingIndicator } from '@/components/SlidingIndicator';
 import { Text } from '@/components/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { getBottomBarOffset } from '@/hooks/useScreenInsets';
 import { createStyles } from '@/theme/createStyles';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -43,10 +44,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View
       pointerEvents="box-none"
-      style={[styles.container, { paddingBottom: getBottomBarOffset(insets.bottom) }]}
+      style={[
+        styles.container,
+        isNarrow && styles.narrowContainer,
+        { paddingBottom: getBottomBarOffset(insets.bottom) },
+      ]}
     >
       <PageFade />
       <View role="tablist" testID="tab-bar" style={styles.capsule}>
@@ -104,6 +110,7 @@ const useStyles = createStyles(({ border, colors, radii, shadow, sizes, spacing 
     paddingTop: spacing.xl,
     paddingHorizontal: spacing.md,
   },
+  narrowContainer: { paddingHorizontal: spacing.xs },
   capsule: {
     ...border,
     ...shadow,
