@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, generatePlan } from '../support/api';
 import { openTab, setOnline, signIn } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureAfterText, captureAroundText, captureScreen } from '../support/capture';
 import { choosePhoto, drawCardImage, signInOnStep } from '../support/photos';
 import { pressButton } from '../support/interactions';
 
@@ -53,6 +53,31 @@ test('photos that cannot be downloaded', async ({ page }) => {
   await thumbnail.click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'photo-error');
+});
+
+test('a denied camera and a failed photo list', async ({ page }) => {
+  await page.route('**/steps/*/attachments', (route) => route.abort());
+  await signInOnStep(page);
+  await captureAroundText(page, "We couldn't check for saved photos", 'photos-list-error');
+
+  page.once('dialog', (dialog) => dialog.dismiss());
+  await pressButton(page, 'Take photo');
+  await captureAroundText(page, 'The camera is off', 'photos-camera-denied');
+});
+
+test('a photo that another device deleted', async ({ page }) => {
+  const { user, attachmentsPath } = await signInOnStep(page);
+  const upload = page.waitForResponse((response) => response.request().method() === 'POST');
+  await choosePhoto(page, await drawCardImage(page));
+  await upload;
+  await getButton(page, 'Open photo 1').click();
+  const [attachment] = await (await user.api.get(attachmentsPath)).json();
+  await user.api.delete(`/attachments/${attachment.id}`);
+
+  await setOnline(page, false);
+  await setOnline(page, true);
+
+  await captureAfterText(page, 'This photo is gone', 'photo-deleted');
 });
 
 test('reminders', async ({ page }) => {

@@ -18,9 +18,13 @@ async function downscaleImage(file: File): Promise<Uint8Array> {
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 
-/** The browser's file chooser stands in for both the camera and the photo library. */
+/**
+ * The browser's file chooser stands in for both the camera and the photo library, and a confirm
+ * dialog for the permission prompt.
+ */
 export const browserPhotoPicker: PhotoPicker = {
-  requestCameraPermission: async () => 'granted',
+  requestCameraPermission: async () =>
+    window.confirm('Allow Stepwell to use the camera?') ? 'granted' : 'denied',
   async pickPhoto() {
     const file = await chooseFile();
     return file ? downscaleImage(file) : null;
