@@ -3,13 +3,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.core.mail import send_mail
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
 from accounts.models import PasswordResetCode, User
 from accounts.tokens import revoke_all_tokens
+from core.database import release_connection
 from core.errors import ApiError
 
 CODE_LENGTH = 8
@@ -33,9 +34,7 @@ def send_reset_code(*, user: User) -> None:
             "attempt_count": 0,
         },
     )
-    if not connection.in_atomic_block:
-        # Worker threads outnumber the pool's connections, and each SMTP command can time out.
-        connection.close()
+    release_connection()
     send_mail(
         subject="Your Stepwell code",
         message=(

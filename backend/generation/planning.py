@@ -3,9 +3,8 @@
 from collections.abc import Callable, Sequence
 from datetime import date
 
-from django.db import connection
-
 from assessments.answers import AssessmentAnswers
+from core.database import release_connection
 from generation.blueprint import PlanBlueprint, StepBlueprint, TaskBlueprint
 from generation.candidates import CandidateStep, select_candidates
 from generation.catalog.loader import load_catalog
@@ -29,9 +28,8 @@ def build_plan(
     request = build_request(answers=answers, today=today)
 
     on_stage(GenerationStage.WRITING)
-    if model.planner == Planner.CHAT and not connection.in_atomic_block:
-        # Worker threads outnumber the pool's connections, and a chat call can take a minute.
-        connection.close()
+    if model.planner == Planner.CHAT:
+        release_connection()
     proposal = model.propose_plan(request, timeout_seconds=timeout_seconds)
 
     on_stage(GenerationStage.SCHEDULING)
