@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollViewInstance, View } from 'react-native';
@@ -15,6 +14,7 @@ import {
   SECTION_COUNT,
 } from '@/domain/assessment';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBackInterception } from '@/hooks/useBackInterception';
 import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
@@ -41,9 +41,6 @@ const SECTIONS = [
   ConstraintsSection,
 ];
 
-/** Android's back button dispatches GO_BACK, and the iOS swipe dispatches POP. */
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
 interface AssessmentFormProps {
   content: DraftContent;
   profile: Profile;
@@ -63,7 +60,6 @@ export function AssessmentForm({
 }: AssessmentFormProps): ReactElement {
   const { t } = useTranslation(['assessment', 'common']);
   const styles = useStyles();
-  const navigation = useNavigation();
   const today = useToday();
   const isLargeText = useIsLargeText();
   const hasStorageError = useQueueState((state) => state.hasStorageError);
@@ -109,10 +105,7 @@ export function AssessmentForm({
     }
   }
 
-  usePreventRemove(section > 1, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) openSection(section - 1);
-    else navigation.dispatch(action);
-  });
+  useBackInterception(section > 1, () => openSection(section - 1));
 
   const formState: FormState = {
     answers,

@@ -1,9 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
+import { useBackInterception } from '@/hooks/useBackInterception';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { CodeForm } from './CodeForm';
@@ -17,11 +17,7 @@ export function ResetPasswordScreen({
   const [email, setEmail] = useState(route.params.email);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
-  // Android's back button and the iOS swipe return to the email form, as the header's button does.
-  usePreventRemove(isCodeSent, ({ data: { action } }) => {
-    if (action.type === 'POP_TO_TOP') navigation.dispatch(action);
-    else setIsCodeSent(false);
-  });
+  useBackInterception(isCodeSent, () => setIsCodeSent(false));
 
   if (isCodeSent) {
     return (
