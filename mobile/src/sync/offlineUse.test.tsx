@@ -143,6 +143,6 @@ describe('notes on a step that was deleted elsewhere', () => {
 
     await press('button', /^Sign out/);
 
-    expect(screen.getByText(/^Notes that couldn't be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Notes that couldn't be saved/)).toBeOnTheScreen();
   });
 });
